@@ -8,7 +8,6 @@ export type CaptureCheckKey =
 /** The action that resolves a `warn` or `fail` result. */
 export type CaptureRemedy =
   | 'requestMicrophone'
-  | 'requestPhotos'
   | 'openSystemSettings'
   | 'manageStorage'
   | 'checkAgain';

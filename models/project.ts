@@ -41,6 +41,8 @@ export const projectSchema = z.object({
   broadcastName: z.string().optional(),
   /** Relative to the data directory, like every stored path. */
   videoPath: z.string(),
+  /** True while the video is unfinalized because capture was killed. */
+  needsRemux: z.boolean(),
   thumbnailPath: z.string().optional(),
   videoSizeBytes: z.int(),
   durationMs: timeMsSchema,
@@ -53,6 +55,8 @@ export const projectSchema = z.object({
   status: z.enum(['recording', 'importing', 'processing', 'ready', 'failed']),
   errorCode: z.enum(ERROR_CODES).optional(),
   errorMessage: z.string().optional(),
+  /** Consecutive launches that found processing unfinished. */
+  restartCount: z.int(),
   stopReason: stopReasonSchema.optional(),
   orientationChanges: z.array(orientationChangeSchema),
   processingNotes: z.array(processingNoteSchema),

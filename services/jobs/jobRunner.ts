@@ -25,6 +25,8 @@ export type JobRunner = {
   isRunning(projectId: string, kind: JobKind): boolean;
   /** Aborts the project's jobs, of every kind by default, and waits until they settle. */
   cancelJobs(projectId: string, kind?: JobKind): Promise<void>;
+  /** Resolves once no job is active. */
+  waitUntilIdle(): Promise<void>;
 };
 
 const LONG_JOB_KINDS: JobKind[] = ['processing', 'scan', 'export'];
@@ -72,6 +74,13 @@ export function createJobRunner(
       return completion;
     },
     isRunning: (projectId, kind) => findJobs(projectId, kind).length > 0,
+    async waitUntilIdle() {
+      while (activeJobs.getState().length > 0) {
+        await Promise.allSettled(
+          activeJobs.getState().map(job => job.completion),
+        );
+      }
+    },
     async cancelJobs(projectId, kind) {
       const jobs = findJobs(projectId, kind);
       jobs.forEach(job => job.controller.abort());

@@ -17,6 +17,10 @@ export function getVideoPath(projectId: string): string {
   return `${getProjectDirectory(projectId)}/recording.mp4`;
 }
 
+export function getRemuxedVideoPath(projectId: string): string {
+  return `${getProjectDirectory(projectId)}/remuxed.mp4`;
+}
+
 export function getImagesDirectory(projectId: string): string {
   return `${getProjectDirectory(projectId)}/images`;
 }

@@ -12,6 +12,11 @@ export type ProjectRepository = {
   getProject(projectId: string): Project;
   saveProject(project: Project): void;
   updateProject(projectId: string, changes: Partial<Project>): void;
+  /**
+   * Takes effect in memory even when the write fails, so that full storage leaves
+   * no status stuck. The next launch resumes from the stored status.
+   */
+  markProjectFailed(projectId: string, error: AppError): void;
   /** Deletes the project record alone. */
   deleteProject(projectId: string): void;
   /** Projects whose record cannot be read. Their records and files are left untouched. */
@@ -65,6 +70,21 @@ export async function openProjectRepository(
     saveProject,
     updateProject: (projectId, changes) =>
       saveProject({...getProject(projectId), ...changes}),
+    markProjectFailed(projectId, {code, message}) {
+      const project: Project = {
+        ...getProject(projectId),
+        status: 'failed',
+        errorCode: code,
+        errorMessage: message,
+        restartCount: 0,
+      };
+      try {
+        saveProject(project);
+      } catch {
+        projectsById.set(projectId, project);
+        publishChange();
+      }
+    },
     deleteProject(projectId) {
       store.deleteKey(KEY_PREFIX + projectId);
       projectsById.delete(projectId);

@@ -2,6 +2,8 @@ import type en from './en';
 import common from '../sections/de/common';
 import errors from '../sections/de/errors';
 import captureChecks from '../sections/de/captureChecks';
+import notifications from '../sections/de/notifications';
+import processing from '../sections/de/processing';
 import projects from '../sections/de/projects';
 import record from '../sections/de/record';
 import settings from '../sections/de/settings';
@@ -17,6 +19,8 @@ export default {
   common,
   errors,
   captureChecks,
+  notifications,
+  processing,
   projects,
   record,
   settings,

@@ -1,6 +1,8 @@
 import common from '../sections/en/common';
 import errors from '../sections/en/errors';
 import captureChecks from '../sections/en/captureChecks';
+import notifications from '../sections/en/notifications';
+import processing from '../sections/en/processing';
 import projects from '../sections/en/projects';
 import record from '../sections/en/record';
 import settings from '../sections/en/settings';
@@ -16,6 +18,8 @@ export default {
   common,
   errors,
   captureChecks,
+  notifications,
+  processing,
   projects,
   record,
   settings,

@@ -2,6 +2,8 @@ import type en from './en';
 import common from '../sections/es/common';
 import errors from '../sections/es/errors';
 import captureChecks from '../sections/es/captureChecks';
+import notifications from '../sections/es/notifications';
+import processing from '../sections/es/processing';
 import projects from '../sections/es/projects';
 import record from '../sections/es/record';
 import settings from '../sections/es/settings';
@@ -17,6 +19,8 @@ export default {
   common,
   errors,
   captureChecks,
+  notifications,
+  processing,
   projects,
   record,
   settings,

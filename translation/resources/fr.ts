@@ -2,6 +2,8 @@ import type en from './en';
 import common from '../sections/fr/common';
 import errors from '../sections/fr/errors';
 import captureChecks from '../sections/fr/captureChecks';
+import notifications from '../sections/fr/notifications';
+import processing from '../sections/fr/processing';
 import projects from '../sections/fr/projects';
 import record from '../sections/fr/record';
 import settings from '../sections/fr/settings';
@@ -17,6 +19,8 @@ export default {
   common,
   errors,
   captureChecks,
+  notifications,
+  processing,
   projects,
   record,
   settings,

@@ -2,6 +2,8 @@ import type en from './en';
 import common from '../sections/it/common';
 import errors from '../sections/it/errors';
 import captureChecks from '../sections/it/captureChecks';
+import notifications from '../sections/it/notifications';
+import processing from '../sections/it/processing';
 import projects from '../sections/it/projects';
 import record from '../sections/it/record';
 import settings from '../sections/it/settings';
@@ -17,6 +19,8 @@ export default {
   common,
   errors,
   captureChecks,
+  notifications,
+  processing,
   projects,
   record,
   settings,

@@ -2,6 +2,8 @@ import type en from './en';
 import common from '../sections/nl/common';
 import errors from '../sections/nl/errors';
 import captureChecks from '../sections/nl/captureChecks';
+import notifications from '../sections/nl/notifications';
+import processing from '../sections/nl/processing';
 import projects from '../sections/nl/projects';
 import record from '../sections/nl/record';
 import settings from '../sections/nl/settings';
@@ -17,6 +19,8 @@ export default {
   common,
   errors,
   captureChecks,
+  notifications,
+  processing,
   projects,
   record,
   settings,

@@ -1,0 +1,6 @@
+export default {
+  processingDone: 'Deine Anleitung ist fertig',
+  processingFailed: 'Deine Anleitung konnte nicht erstellt werden',
+  exportDone: 'Dein Export ist fertig',
+  exportFailed: 'Dein Export wurde nicht abgeschlossen',
+};
