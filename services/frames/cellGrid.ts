@@ -1,0 +1,33 @@
+import type {Rect, Size} from '../../models';
+
+/** One 32-bit word holds one row of a cell. */
+export const CELL_SIZE_PX = 4;
+
+/** One value for each square cell of a frame of `width` × `height` pixels. */
+export type CellGrid = Size & {
+  columnCount: number;
+  rowCount: number;
+  /** Row-major. 0 marks an unchanged cell. */
+  cells: Uint8Array;
+  /** The indices of the non-zero `cells`, in no particular order. */
+  changedIndices: number[];
+};
+
+/** Inclusive cell coordinates. */
+export type CellBounds = {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+};
+
+export function toFrameRect(bounds: CellBounds, {width, height}: Size): Rect {
+  const x = (bounds.left * CELL_SIZE_PX) / width;
+  const y = (bounds.top * CELL_SIZE_PX) / height;
+  return {
+    x,
+    y,
+    w: Math.min(1, ((bounds.right + 1) * CELL_SIZE_PX) / width) - x,
+    h: Math.min(1, ((bounds.bottom + 1) * CELL_SIZE_PX) / height) - y,
+  };
+}
