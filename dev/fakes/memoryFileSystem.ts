@@ -17,7 +17,9 @@ function encodeBase64(bytes: Uint8Array = new Uint8Array()): string {
 }
 
 /** As strict as the phone: a write needs its directory, and a move replaces nothing. */
-export function createMemoryFileSystem(state: FakeState): MemoryFileSystem {
+export function createMemoryFileSystem(
+  state: Pick<FakeState, 'isStorageFull'>,
+): MemoryFileSystem {
   const nodes = new Map<string, FileNode>([
     [DATA_DIRECTORY, {modifiedAtMs: Date.now()}],
   ]);

@@ -1,0 +1,125 @@
+import type {LanguageCode} from '../../../models';
+
+/** Each field is a `|`-separated list of lowercase phrases. */
+type Vocabulary = {
+  /** Carry no meaning at any position. */
+  fillers: string;
+  /** Carry no meaning at the start of a sentence. */
+  openers: string;
+  /** Precede an imperative, which is what remains when they are removed. */
+  leadIns: string;
+  /** Verbs that start an instruction. */
+  imperatives: string;
+  /** Maps other forms of an action verb, at the start of a sentence, to its imperative. */
+  imperativesByPhrase: Record<string, string>;
+  /** Turns the bare name of a control into an instruction. */
+  formatSelection(label: string): string;
+};
+
+export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
+  en: {
+    fillers:
+      'um|umm|uh|uhm|erm|hmm|basically|actually|literally|you know,|i mean,',
+    openers:
+      'so|okay|ok|alright|all right|well|now|and|then|just|simply|please',
+    leadIns:
+      "first|next|finally|go ahead and|what you do is|you need to|you have to|you want to|you'll want to|you should|you can|we need to|we have to|we're going to|we are going to|i'm going to|i am going to|i'm gonna|let's|we'll|i'll|you|we|i",
+    imperatives:
+      'add|allow|cancel|change|check|choose|click|close|confirm|copy|create|delete|drag|edit|enter|fill|find|go|hold|keep|look|make|move|open|paste|pick|press|read|remove|return|review|save|scroll|search|select|send|set|share|sign|swipe|switch|tap|turn|type|use|wait',
+    imperativesByPhrase: {
+      'click on|click|clicking|hit|tap on|tapping': 'tap',
+      'opening|opened': 'open',
+      'scrolling|scrolled': 'scroll',
+      'selecting|selected': 'select',
+      'typing|typed': 'type',
+    },
+    formatSelection: label => `Select “${label}”`,
+  },
+  de: {
+    fillers: 'äh|ähm|öhm|hm|hmm|quasi|sozusagen|eigentlich',
+    openers: 'also|okay|ok|jetzt|nun|und|dann|bitte',
+    leadIns: 'zuerst|danach|als nächstes|zum schluss|so',
+    imperatives:
+      'aktiviere|ändere|bestätige|drücke|füge|geh|gehe|gib|halte|kehre|klicke|lösche|öffne|prüfe|schalte|schließe|scrolle|sende|sieh|speichere|suche|tippe|wähle|warte|wechsle|wische',
+    imperativesByPhrase: {
+      'ich tippe|tippe ich|wir tippen|tippen wir|du tippst|tippst du|ich klicke|klicke ich|wir klicken|klicken wir|klicke|klick':
+        'tippe',
+      'ich öffne|öffne ich|wir öffnen|öffnen wir|du öffnest|öffnest du':
+        'öffne',
+      'ich wähle|wähle ich|wir wählen|wählen wir|du wählst|wählst du': 'wähle',
+      'ich gebe|gebe ich|wir geben|geben wir|du gibst|gibst du': 'gib',
+      'ich gehe|gehe ich|wir gehen|gehen wir|du gehst|gehst du': 'gehe',
+      'ich scrolle|scrolle ich|wir scrollen|scrollen wir|du scrollst|scrollst du':
+        'scrolle',
+    },
+    formatSelection: label => `Wähle „${label}“`,
+  },
+  es: {
+    fillers: 'eh|ehm|em|mmm|básicamente|o sea',
+    openers: 'bueno|pues|vale|entonces|ahora|luego|y|simplemente|por favor',
+    leadIns: 'primero|después|por último',
+    imperatives:
+      'abre|activa|añade|busca|cambia|cierra|comprueba|confirma|desliza|desplázate|elige|elimina|envía|escribe|espera|guarda|introduce|pulsa|revisa|selecciona|toca|ve|vuelve',
+    imperativesByPhrase: {
+      'vamos a tocar|voy a tocar|hay que tocar|tienes que tocar|tocamos|tocar|pulsamos|pulsar|haz clic en|hacemos clic en':
+        'toca',
+      'vamos a abrir|voy a abrir|hay que abrir|tienes que abrir|abrimos|abrir':
+        'abre',
+      'vamos a seleccionar|hay que seleccionar|tienes que seleccionar|seleccionamos|seleccionar':
+        'selecciona',
+      'vamos a escribir|hay que escribir|tienes que escribir|escribimos|escribir':
+        'escribe',
+    },
+    formatSelection: label => `Selecciona «${label}»`,
+  },
+  fr: {
+    fillers: 'euh|heu|hum|du coup|en gros',
+    openers: 'alors|donc|bon,|voilà|ok|en fait|maintenant|et|puis|ensuite',
+    leadIns: "d'abord|enfin|bon",
+    imperatives:
+      'accédez|activez|ajoutez|allez|appuyez|attendez|balayez|choisissez|confirmez|enregistrez|envoyez|faites|fermez|modifiez|ouvrez|recherchez|revenez|saisissez|sélectionnez|supprimez|touchez|vérifiez',
+    imperativesByPhrase: {
+      "on appuie|on va appuyer|il faut appuyer|j'appuie|vous appuyez|appuyer|on clique|je clique|cliquer|cliquez":
+        'appuyez',
+      "on ouvre|on va ouvrir|il faut ouvrir|j'ouvre|vous ouvrez|ouvrir":
+        'ouvrez',
+      'on choisit|on va choisir|il faut choisir|je choisis|vous choisissez|choisir':
+        'choisissez',
+      'on saisit|on va saisir|il faut saisir|je saisis|vous saisissez|saisir':
+        'saisissez',
+    },
+    formatSelection: label => `Sélectionnez «\u00a0${label}\u00a0»`,
+  },
+  it: {
+    fillers: 'ehm|eh|mmm|praticamente|diciamo',
+    openers: 'allora|dunque|quindi|ok|ecco|adesso|e|poi|per favore',
+    leadIns: 'ora|prima|per prima cosa|infine',
+    imperatives:
+      'aggiungi|apri|attendi|attiva|cerca|chiudi|conferma|controlla|digita|elimina|inserisci|invia|modifica|premi|salva|scegli|scorri|seleziona|tocca|torna|vai|verifica',
+    imperativesByPhrase: {
+      'devi toccare|bisogna toccare|tocchiamo|toccare|clicchiamo su|clicca su':
+        'tocca',
+      'devi aprire|bisogna aprire|apriamo|apro|aprire': 'apri',
+      'devi selezionare|bisogna selezionare|selezioniamo|seleziono|selezionare':
+        'seleziona',
+      'devi inserire|bisogna inserire|inseriamo|inserisco|inserire':
+        'inserisci',
+    },
+    formatSelection: label => `Seleziona «${label}»`,
+  },
+  nl: {
+    fillers: 'eh|ehm|uh|uhm|eigenlijk|zeg maar',
+    openers: 'dus|nou|oké|ok|nu|en|dan|gewoon',
+    leadIns: 'eerst|daarna|vervolgens|tot slot',
+    imperatives:
+      'bekijk|bevestig|bewaar|controleer|druk|ga|kies|open|schakel|scrol|scroll|selecteer|sla|sluit|tik|typ|veeg|verwijder|voeg|voer|vul|wacht|wijzig|zet|zoek',
+    imperativesByPhrase: {
+      'ik tik|tik ik|we tikken|tikken we|je tikt|ik klik|klik ik|we klikken|klikken we|klik':
+        'tik',
+      'ik open|open ik|we openen|openen we|je opent': 'open',
+      'ik kies|kies ik|we kiezen|kiezen we|je kiest': 'kies',
+      'ik vul|vul ik|we vullen|vullen we|je vult': 'vul',
+    },
+    formatSelection: label => `Kies ‘${label}’`,
+  },
+};
