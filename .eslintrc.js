@@ -12,7 +12,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['build/', 'coverage/', 'android/', 'ios/', 'vendor/'],
+  ignorePatterns: ['/build/', '/coverage/', '/android/', '/ios/', '/vendor/'],
   reportUnusedDisableDirectives: true,
   settings: {
     'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js', '.mjs']}},
