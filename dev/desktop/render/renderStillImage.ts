@@ -65,19 +65,24 @@ export async function renderStillImage(plan: StillImagePlan): Promise<Size> {
     getRgbPlanes(frame, sourceSize),
     plan.maskRegions.filter(region => containsTime(region, atMs)),
   );
-  const crop = toPixelRect(plan.cropRect ?? FULL_FRAME_RECT, sourceSize);
+  // sharp rotates before it crops, so both rects are rotated too.
+  const rotatedSize = rotateSize(sourceSize, rotationDegrees);
+  const crop = toPixelRect(
+    rotateRect(plan.cropRect ?? FULL_FRAME_RECT, rotationDegrees),
+    rotatedSize,
+  );
   const outputSize = scaleDownToWidth(
-    rotateSize({width: crop.w, height: crop.h}, rotationDegrees),
+    {width: crop.w, height: crop.h},
     plan.maxWidthPx,
   );
   const image = sharp(frame, {raw: {...sourceSize, channels: 3}})
-    .extract({left: crop.x, top: crop.y, width: crop.w, height: crop.h})
     .rotate(rotationDegrees)
+    .extract({left: crop.x, top: crop.y, width: crop.w, height: crop.h})
     .resize({...outputSize, fit: 'fill'});
   if (highlight) {
-    const rect = rotateRect(
-      mapToRegion(highlight.rect, toNormalizedRect(crop, sourceSize)),
-      rotationDegrees,
+    const rect = mapToRegion(
+      rotateRect(highlight.rect, rotationDegrees),
+      toNormalizedRect(crop, rotatedSize),
     );
     image.composite([
       {input: createHighlightSvg({...highlight, rect}, outputSize)},
