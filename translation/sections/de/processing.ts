@@ -1,3 +1,4 @@
 export default {
   defaultProjectTitle: 'Bildschirmaufnahme',
+  defaultStepTitle: 'Neuer Schritt',
 };

@@ -3,4 +3,5 @@ export default {
   processingFailed: 'Your guide couldn’t be built',
   exportDone: 'Your export is ready',
   exportFailed: 'Your export didn’t finish',
+  channelName: 'Finished guides and exports',
 };

@@ -1,3 +1,4 @@
 export default {
   defaultProjectTitle: 'Screen recording',
+  defaultStepTitle: 'New step',
 };

@@ -3,4 +3,5 @@ export default {
   processingFailed: 'No se ha podido crear tu guía',
   exportDone: 'Tu exportación está lista',
   exportFailed: 'Tu exportación no ha terminado',
+  channelName: 'Guías y exportaciones terminadas',
 };

@@ -1,3 +1,4 @@
 export default {
   defaultProjectTitle: 'Grabación de pantalla',
+  defaultStepTitle: 'Paso nuevo',
 };

@@ -3,4 +3,5 @@ export default {
   processingFailed: 'Votre guide n’a pas pu être créé',
   exportDone: 'Votre export est prêt',
   exportFailed: 'Votre export n’a pas abouti',
+  channelName: 'Guides et exports terminés',
 };

@@ -1,3 +1,4 @@
 export default {
   defaultProjectTitle: 'Enregistrement d’écran',
+  defaultStepTitle: 'Nouvelle étape',
 };

@@ -3,4 +3,5 @@ export default {
   processingFailed: 'Impossibile creare la guida',
   exportDone: 'L’esportazione è pronta',
   exportFailed: 'L’esportazione non è stata completata',
+  channelName: 'Guide ed esportazioni completate',
 };

@@ -1,3 +1,4 @@
 export default {
   defaultProjectTitle: 'Registrazione schermo',
+  defaultStepTitle: 'Nuovo passaggio',
 };

@@ -1,3 +1,4 @@
 export default {
   defaultProjectTitle: 'Schermopname',
+  defaultStepTitle: 'Nieuwe stap',
 };
