@@ -6,6 +6,7 @@ import {
   type RecordingService,
 } from './capture/recordingService';
 import {createExportService, type ExportService} from './export/exportService';
+import {createGuideService, type GuideService} from './guide/guideService';
 import type {PlatformServices} from './interfaces';
 import {createJobRunner} from './jobs/jobRunner';
 import {
@@ -34,6 +35,7 @@ export type AppServices = ServiceContext & {
   recording: RecordingService;
   imports: ImportService;
   processing: ProcessingService;
+  guide: GuideService;
   privacy: PrivacyService;
   exports: ExportService;
   notifications: NotificationService;
@@ -63,6 +65,7 @@ export async function startServices(
     recording: createRecordingService(context, processing),
     imports: createImportService(context, processing),
     processing,
+    guide: createGuideService(context),
     privacy: createPrivacyService(context),
     exports: createExportService(context, notifications),
     notifications,

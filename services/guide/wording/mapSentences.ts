@@ -1,18 +1,19 @@
 const QUOTED_LABEL_PATTERN =
-  /„[^“”]*[“”]|“[^”]*”|«[^»]*»|‘.*?’(?!\p{L})|"[^"]*"|\ufffc/gu;
+  /„[^“”]*[“”]|“[^”]*”|«[^»]*»|‘.*?’(?!\p{L})|"[^"]*"|[\ue000-\uf8ff]/gu;
 
-/** U+FFFC OBJECT REPLACEMENT CHARACTER stands in for a quoted label while a sentence is edited. */
-const LABEL_PLACEHOLDER = '\ufffc';
+/** While a sentence is edited, a private-use character stands in for each quoted label. */
+const FIRST_PLACEHOLDER_CODE = 0xe000;
+const PLACEHOLDER_PATTERN = /[\ue000-\uf8ff]/g;
 
-/** Two letters before the punctuation separate a sentence end from an abbreviation such as "e.g.". */
-const SENTENCE_BOUNDARY_PATTERN = /(?<=(?:[^\s.]{2}|\ufffc)[.!?]) /;
+/** Two characters before the punctuation separate a sentence end from an abbreviation such as "e.g.". */
+const SENTENCE_BOUNDARY_PATTERN = /(?<=(?:[^\s.]{2}|[\ue000-\uf8ff])[.!?]) /;
 
 /** Edits each sentence of `text`, keeping line breaks. `editSentence` cannot change quoted labels. */
 export function mapSentences(
   text: string,
   editSentence: (sentence: string) => string,
 ): string {
-  const labels = text.match(QUOTED_LABEL_PATTERN) ?? [];
+  const labels: string[] = [];
   const editLine = (line: string): string =>
     line
       .replace(/[ \t\r]+/g, ' ')
@@ -21,14 +22,19 @@ export function mapSentences(
       .map(editSentence)
       .filter(Boolean)
       .join(' ');
-  let labelIndex = 0;
   return text
-    .replace(QUOTED_LABEL_PATTERN, LABEL_PLACEHOLDER)
+    .replace(QUOTED_LABEL_PATTERN, label => {
+      labels.push(label);
+      return String.fromCharCode(FIRST_PLACEHOLDER_CODE + labels.length - 1);
+    })
     .split('\n')
     .map(editLine)
     .join('\n')
     .trim()
-    .replaceAll(LABEL_PLACEHOLDER, () => labels[labelIndex++]);
+    .replace(
+      PLACEHOLDER_PATTERN,
+      placeholder => labels[placeholder.charCodeAt(0) - FIRST_PLACEHOLDER_CODE],
+    );
 }
 
 /** Returns the text inside each pair of quotation marks. */

@@ -10,6 +10,8 @@ type Vocabulary = {
   leadIns: string;
   /** Verbs that start an instruction. */
   imperatives: string;
+  /** Start a clause that names where the action happens. */
+  locationPrefixes: string;
   /** Maps other forms of an action verb, at the start of a sentence, to its imperative. */
   imperativesByPhrase: Record<string, string>;
   /** Turns the bare name of a control into an instruction. */
@@ -26,6 +28,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
       "first|next|finally|go ahead and|what you do is|you need to|you have to|you want to|you'll want to|you should|you can|we need to|we have to|we're going to|we are going to|i'm going to|i am going to|i'm gonna|let's|we'll|i'll|you|we|i",
     imperatives:
       'add|allow|cancel|change|check|choose|click|close|confirm|copy|create|delete|drag|edit|enter|fill|find|go|hold|keep|look|make|move|open|paste|pick|press|read|remove|return|review|save|scroll|search|select|send|set|share|sign|swipe|switch|tap|turn|type|use|wait',
+    locationPrefixes: 'on the|in the',
     imperativesByPhrase: {
       'click on|click|clicking|hit|tap on|tapping': 'tap',
       'opening|opened': 'open',
@@ -41,6 +44,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
     leadIns: 'zuerst|danach|als nächstes|zum schluss|so',
     imperatives:
       'aktiviere|ändere|bestätige|drücke|füge|geh|gehe|gib|halte|kehre|klicke|lösche|öffne|prüfe|schalte|schließe|scrolle|sende|sieh|speichere|suche|tippe|wähle|warte|wechsle|wische',
+    locationPrefixes: 'auf dem|im',
     imperativesByPhrase: {
       'ich tippe|tippe ich|wir tippen|tippen wir|du tippst|tippst du|ich klicke|klicke ich|wir klicken|klicken wir|klicke|klick':
         'tippe',
@@ -60,6 +64,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
     leadIns: 'primero|después|por último',
     imperatives:
       'abre|activa|añade|busca|cambia|cierra|comprueba|confirma|desliza|desplázate|elige|elimina|envía|escribe|espera|guarda|introduce|pulsa|revisa|selecciona|toca|ve|vuelve',
+    locationPrefixes: 'en',
     imperativesByPhrase: {
       'vamos a tocar|voy a tocar|hay que tocar|tienes que tocar|tocamos|tocar|pulsamos|pulsar|haz clic en|hacemos clic en':
         'toca',
@@ -78,6 +83,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
     leadIns: "d'abord|enfin|bon",
     imperatives:
       'accédez|activez|ajoutez|allez|appuyez|attendez|balayez|choisissez|confirmez|enregistrez|envoyez|faites|fermez|modifiez|ouvrez|recherchez|revenez|saisissez|sélectionnez|supprimez|touchez|vérifiez',
+    locationPrefixes: 'sur|dans',
     imperativesByPhrase: {
       "on appuie|on va appuyer|il faut appuyer|j'appuie|vous appuyez|appuyer|on clique|je clique|cliquer|cliquez":
         'appuyez',
@@ -96,6 +102,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
     leadIns: 'ora|prima|per prima cosa|infine',
     imperatives:
       'aggiungi|apri|attendi|attiva|cerca|chiudi|conferma|controlla|digita|elimina|inserisci|invia|modifica|premi|salva|scegli|scorri|seleziona|tocca|torna|vai|verifica',
+    locationPrefixes: 'nella|nel|in',
     imperativesByPhrase: {
       'devi toccare|bisogna toccare|tocchiamo|toccare|clicchiamo su|clicca su':
         'tocca',
@@ -113,6 +120,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
     leadIns: 'eerst|daarna|vervolgens|tot slot',
     imperatives:
       'bekijk|bevestig|bewaar|controleer|druk|ga|kies|open|schakel|scrol|scroll|selecteer|sla|sluit|tik|typ|veeg|verwijder|voeg|voer|vul|wacht|wijzig|zet|zoek',
+    locationPrefixes: 'op het|in het',
     imperativesByPhrase: {
       'ik tik|tik ik|we tikken|tikken we|je tikt|ik klik|klik ik|we klikken|klikken we|klik':
         'tik',

@@ -1,0 +1,57 @@
+import {
+  getLanguageCode,
+  stepInstructionSchema,
+  stepTitleSchema,
+  type LanguageTag,
+} from '../../../models';
+import {cleanNarration} from './cleanNarration';
+import {cleanSentence, startsWithImperative} from './cleanSentence';
+import {mapSentences} from './mapSentences';
+import {createPrefixPattern} from './phrases';
+import {VOCABULARIES} from './vocabulary';
+
+/** Rewrites "On the Account screen, tap X." as "Tap X on the Account screen." */
+function moveLocationToEnd(sentence: string, language: LanguageTag): string {
+  const [, location = '', action = ''] =
+    /^([^,]+), ([^,]+)\.$/.exec(sentence) ?? [];
+  const {locationPrefixes} = VOCABULARIES[getLanguageCode(language)];
+  if (
+    !createPrefixPattern(locationPrefixes).test(location) ||
+    !startsWithImperative(action, language)
+  ) {
+    return sentence;
+  }
+  return cleanSentence(
+    `${action} ${location[0].toLowerCase()}${location.slice(1)}.`,
+    language,
+  );
+}
+
+/** The rule-based wording of a step title. Idempotent; never exceeds the length limit. */
+export function refineTitleByRules(
+  title: string,
+  language: LanguageTag,
+): string {
+  const cleanedTitle = mapSentences(title, sentence =>
+    cleanSentence(sentence, language),
+  ).replace(/(?<![. ])\.$/, '');
+  const isBareName =
+    /^\p{L}+$/u.test(cleanedTitle) &&
+    !startsWithImperative(cleanedTitle, language);
+  const refinedTitle = isBareName
+    ? VOCABULARIES[getLanguageCode(language)].formatSelection(cleanedTitle)
+    : cleanedTitle;
+  return stepTitleSchema.catch(title).parse(refinedTitle);
+}
+
+/** The rule-based wording of a step instruction. Idempotent; never exceeds the length limit. */
+export function refineInstructionByRules(
+  instruction: string,
+  language: LanguageTag,
+): string {
+  const refinedInstruction = mapSentences(
+    cleanNarration(instruction, language),
+    sentence => moveLocationToEnd(sentence, language),
+  );
+  return stepInstructionSchema.catch(instruction).parse(refinedInstruction);
+}
