@@ -12,7 +12,7 @@ export const broadcastSidecarSchema = z.object({
   hasMic: z.boolean(),
   language: languageTagSchema.optional().catch(undefined),
   stopReason: stopReasonSchema.optional().catch(undefined),
-  /** Set by Repair: the video is readable but was never finalized. */
+  /** True when the video is readable but was never finalized. */
   needsRemux: z.boolean().optional(),
   orientationChanges: z.array(orientationChangeSchema).default([]),
 });

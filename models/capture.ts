@@ -31,6 +31,8 @@ export type StopReason = z.infer<typeof stopReasonSchema>;
 export const captureResultSchema = z.object({
   path: z.string(),
   hasMic: z.boolean(),
+  /** True when the file could not be finalized. */
+  needsRemux: z.boolean().optional(),
   stopReason: stopReasonSchema,
   orientationChanges: z.array(orientationChangeSchema),
 });

@@ -7,6 +7,7 @@ import {
 export type NativeCaptureResult = {
   path: string;
   hasMic: boolean;
+  needsRemux?: boolean;
   /** A `StopReason`. */
   stopReason: string;
   orientationChanges: {atMs: number; rotationDegrees: number}[];

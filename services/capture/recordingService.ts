@@ -106,7 +106,7 @@ export function createRecordingService(
             hasMic: result.hasMic,
             stopReason: result.stopReason,
             orientationChanges: result.orientationChanges,
-            needsRemux: false,
+            needsRemux: result.needsRemux ?? false,
           }
         : {stopReason: 'interruption'},
     );
