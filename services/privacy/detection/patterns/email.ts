@@ -1,0 +1,89 @@
+import {LETTERS, UNSPACED_LETTERS} from '../normalizeText';
+import {findSpans, type TextRange} from '../textRanges';
+import {COMMON_TOP_LEVEL_DOMAIN} from './topLevelDomains';
+
+/** The limits of RFC 5321. They bound the work per at sign. */
+const MAX_LOCAL_PART_LENGTH = 64;
+const MAX_DOMAIN_LENGTH = 255;
+
+const ALPHANUMERIC = String.raw`[${LETTERS}\d]`;
+const LABEL = String.raw`${ALPHANUMERIC}[${LETTERS}\d-]*`;
+const COMMON_ENDING = `${COMMON_TOP_LEVEL_DOMAIN}(?!${ALPHANUMERIC}|@)`;
+
+/** OCR reads a small at sign as © or ®, and URLs encode it as %40. */
+const AT_SIGN = /[ \n]?(?:[@©®]|%40)[ \n]?/g;
+
+/** Matches backward from `lastIndex`. A line can wrap after punctuation, and OCR adds a space before a dot. */
+const LOCAL_PART = new RegExp(
+  String.raw`(?<=([${LETTERS}\d_](?:[${LETTERS}\d._%+'*•-]|[._+-]\n| \.){0,${MAX_LOCAL_PART_LENGTH}}|[${UNSPACED_LETTERS}]{1,8}))`,
+  'y',
+);
+const INTACT_DOMAIN = new RegExp(
+  String.raw`^(?:${LABEL}\.)+(?:xn--[a-z\d-]+|[${LETTERS}]{2,})`,
+);
+/** A space beside a dot, a comma for a dot, or a lost dot. */
+const DAMAGED_DOMAIN = new RegExp(
+  String.raw`^(?:(?:(?:${LABEL}|[${UNSPACED_LETTERS}]+)(?:[ \n]?\.[ \n]?|,))+${COMMON_ENDING}|${LABEL} ?(?:com|org|net)\b)`,
+);
+const WRAPPED_DOMAIN = new RegExp(
+  String.raw`^[${LETTERS}\d.-]+\n[a-z\d.-]*[a-z](?![\w@]|[.+-]\w)`,
+);
+const TRUNCATED_DOMAIN = new RegExp(
+  String.raw`^(?:${LABEL}(?:\.${LABEL})*\.?)?(?=…|\.\.\.)`,
+);
+const COMMON_DOMAIN = new RegExp(
+  String.raw`\.${COMMON_TOP_LEVEL_DOMAIN}$`,
+  'i',
+);
+const IMAGE_SCALE_SUFFIX = /^\d(?:\.\d+)?x\./;
+
+function getMatchText(pattern: RegExp, text: string): string {
+  return pattern.exec(text)?.[0] ?? '';
+}
+
+/** Returns the length of the domain at the start of `text`, or undefined without one. */
+function measureDomain(text: string, atSign: string): number | undefined {
+  if (IMAGE_SCALE_SUFFIX.test(text)) {
+    return undefined;
+  }
+  const intactDomain = getMatchText(INTACT_DOMAIN, text);
+  const wrappedDomain = getMatchText(WRAPPED_DOMAIN, text);
+  const damagedDomain = getMatchText(DAMAGED_DOMAIN, text);
+  // After a space, an at sign more often starts a handle, so the domain must look real.
+  const isExact = atSign.trimEnd() === '@';
+  const length = Math.max(
+    isExact || COMMON_DOMAIN.test(intactDomain) ? intactDomain.length : 0,
+    COMMON_DOMAIN.test(wrappedDomain.replace('\n', ''))
+      ? wrappedDomain.length
+      : 0,
+    isExact || damagedDomain.includes('.') ? damagedDomain.length : 0,
+  );
+  if (length > 0) {
+    return length;
+  }
+  return isExact ? TRUNCATED_DOMAIN.exec(text)?.[0].length : undefined;
+}
+
+export function findEmails(text: string): TextRange[] {
+  const ranges: TextRange[] = [];
+  for (const atSign of findSpans(text, AT_SIGN)) {
+    const previousEnd = ranges.at(-1)?.end ?? 0;
+    const isLegalNotice = /[©®]/.test(atSign.text) && atSign.text.length > 1;
+    LOCAL_PART.lastIndex = atSign.start;
+    const localPart = LOCAL_PART.exec(text)?.[1];
+    if (!localPart || isLegalNotice || atSign.start < previousEnd) {
+      continue;
+    }
+    const domainLength = measureDomain(
+      text.slice(atSign.end, atSign.end + MAX_DOMAIN_LENGTH),
+      atSign.text,
+    );
+    if (domainLength !== undefined) {
+      ranges.push({
+        start: Math.max(previousEnd, atSign.start - localPart.length),
+        end: atSign.end + domainLength,
+      });
+    }
+  }
+  return ranges;
+}

@@ -1,0 +1,88 @@
+import {countrySpecs, isValidIBAN} from 'ibantools';
+import {countDigits, replaceConfusables} from '../digits';
+import {findSpans, type TextRange} from '../textRanges';
+
+/** The longest IBAN has 34 characters; dictation puts up to two separators after each. */
+const MAX_FORMATTED_LENGTH = 102;
+
+/** Share of digits that separates an IBAN with a misread character from words after a code. */
+const MIN_DAMAGED_DIGIT_SHARE = 0.5;
+
+const IBAN_START =
+  /\b[A-Za-z](?= ?[A-Za-z][ -]?(?:\d ?[\dOoIlZSB]|[OIlZSB]\d))/g;
+const GROUPED_CHARACTERS = /^[A-Za-z\d]+(?:[ \n,.-]{1,2}[A-Za-z\d]+)*/;
+const GROUP = /[A-Za-z\d]+/g;
+const PRINTED_START =
+  /^[A-Z]{2}\w\w(?:[ -]{1,2}\w{4}\b|[A-Z\d]*$|\d{4}|[ -]\d)/;
+
+/** The letters and digits up to a group's end, and the length of that text with its separators. */
+type Candidate = {characters: string; length: number};
+
+function listCandidates(text: string): Candidate[] {
+  let characters = '';
+  return findSpans(GROUPED_CHARACTERS.exec(text)?.[0] ?? '', GROUP).map(
+    group => {
+      characters += group.text;
+      return {characters, length: group.end};
+    },
+  );
+}
+
+function repairCharacters(characters: string): string {
+  return characters.slice(0, 2) + replaceConfusables(characters.slice(2));
+}
+
+function hasValidChecksum({characters}: Candidate): boolean {
+  return (
+    isValidIBAN(characters.toUpperCase()) ||
+    isValidIBAN(repairCharacters(characters).toUpperCase())
+  );
+}
+
+function isMostlyDigits({characters}: Candidate): boolean {
+  return (
+    countDigits(repairCharacters(characters)) >=
+    MIN_DAMAGED_DIGIT_SHARE * characters.length
+  );
+}
+
+/** Returns the length of the IBAN at the start of `text`, or undefined without one. */
+function measureIban(text: string): number | undefined {
+  const countryCode = text.replace(' ', '').slice(0, 2).toUpperCase();
+  const expectedCount = countrySpecs[countryCode]?.chars;
+  if (!expectedCount) {
+    return undefined;
+  }
+  const candidates = listCandidates(text);
+  const findCandidate = (characterCount: number): Candidate | undefined =>
+    candidates.find(({characters}) => characters.length === characterCount);
+  const exactCandidate = findCandidate(expectedCount);
+  if (exactCandidate && hasValidChecksum(exactCandidate)) {
+    return exactCandidate.length;
+  }
+  // One misread, lost or doubled character breaks the checksum, yet the account is still readable.
+  const candidate =
+    exactCandidate ??
+    findCandidate(expectedCount - 1) ??
+    findCandidate(expectedCount + 1);
+  return candidate &&
+    isMostlyDigits(candidate) &&
+    PRINTED_START.test(text.slice(0, candidate.length))
+    ? candidate.length
+    : undefined;
+}
+
+export function findIbans(text: string): TextRange[] {
+  const ranges: TextRange[] = [];
+  for (const {start} of findSpans(text, IBAN_START)) {
+    if (start >= (ranges.at(-1)?.end ?? 0)) {
+      const length = measureIban(
+        text.slice(start, start + MAX_FORMATTED_LENGTH),
+      );
+      if (length) {
+        ranges.push({start, end: start + length});
+      }
+    }
+  }
+  return ranges;
+}

@@ -1,0 +1,81 @@
+import type {SpokenSegment, TimeRange} from '../../../models';
+import type {Storage} from '../../storage';
+import {findSensitiveText, getComparisonKey} from '../detection';
+import {splitKeyedWords} from '../detection/comparisonKey';
+import {findTermInWords} from '../detection/findTermMatches';
+import {eraseRanges, findSpans} from '../detection/textRanges';
+import {findCoveredText} from './coveredText';
+import {listHiddenValues} from './hiddenValues';
+import {getMutedRanges} from './mutedRanges';
+import {redactSegmentTexts} from './redactSegments';
+import {redactRanges, type FindRanges} from './redactText';
+import {createValueIndex, findIndexedValues, hasValue} from './valueIndex';
+
+/** One word between the quotation marks of any of the six languages. */
+const QUOTED_LABEL = /(?<=[“„«‘"]\s?)[^“”„«»‘’"\s]+(?=\s?[”“»’"])/g;
+const EXISTING_MARKER = /\[redacted\]/g;
+
+/** Redacts patterns, custom terms, the values of accepted masks, and the screen text under them. */
+export type ProjectRedactor = {
+  redactText(text: string): string;
+  redactSegmentTexts(segments: SpokenSegment[]): string[];
+  getMutedRanges(segments: SpokenSegment[]): TimeRange[];
+};
+
+/** Takes a snapshot of the project's terms and masks. A job passes its `yieldIfDue`. */
+export async function createProjectRedactor(
+  storage: Storage,
+  projectId: string,
+  yieldIfDue?: () => Promise<void>,
+): Promise<ProjectRedactor> {
+  const {customTerms} = storage.projects.getProject(projectId);
+  const masks = storage.masks.listRecords(projectId);
+  const acceptedMasks = masks.filter(mask => mask.state === 'accepted');
+  const samples =
+    acceptedMasks.length > 0
+      ? await storage.textSamples.readSamples(projectId)
+      : [];
+  const {values, labels} = listHiddenValues(
+    acceptedMasks,
+    await findCoveredText(acceptedMasks, samples, yieldIfDue),
+  );
+  const termKeys = customTerms.map(getComparisonKey).filter(Boolean);
+  const valueIndex = createValueIndex(values);
+  const labelIndex = createValueIndex(labels);
+  // A value that is cut short no longer matches its pattern, which applies whatever the mask's state.
+  const patternValueIndex = createValueIndex(
+    masks
+      .filter(
+        mask => mask.state !== 'accepted' && mask.patternType !== 'customText',
+      )
+      .map(mask => mask.matchedText),
+  );
+
+  const findRanges: FindRanges = originalText => {
+    const text = eraseRanges(
+      originalText,
+      findSpans(originalText, EXISTING_MARKER),
+    );
+    const words = splitKeyedWords(text);
+    const textKey = words.map(word => word.key).join('');
+    return [
+      ...findSensitiveText(text),
+      ...termKeys
+        .filter(key => textKey.includes(key))
+        .flatMap(key => findTermInWords(words, key)),
+      ...findIndexedValues(valueIndex, text, words),
+      ...findIndexedValues(patternValueIndex, text, words).filter(
+        range => range.isTruncated,
+      ),
+      ...findSpans(text, QUOTED_LABEL).filter(label =>
+        hasValue(labelIndex, label.text),
+      ),
+    ];
+  };
+
+  return {
+    redactText: text => redactRanges(text, findRanges(text)),
+    redactSegmentTexts: segments => redactSegmentTexts(segments, findRanges),
+    getMutedRanges: segments => getMutedRanges(segments, findRanges),
+  };
+}
