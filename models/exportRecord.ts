@@ -28,14 +28,28 @@ export const exportRecordSchema = z.object({
   id: z.string(),
   projectId: z.string(),
   format: exportFormatSchema,
-  /** A directory for `markdown` and `screenshots`; otherwise a file. */
+  /** A directory for `markdown` and `screenshots`; otherwise a file. Empty until the export is done. */
   path: z.string(),
   sizeBytes: z.int(),
   masksApplied: z.boolean(),
   isSoundIncluded: z.boolean(),
+  /** Identifies the accepted masks and custom terms that the export was made with. */
+  privacyFingerprint: z.string().optional(),
   createdAt: z.iso.datetime(),
   status: z.enum(['queued', 'running', 'done', 'failed']),
   errorCode: z.enum(ERROR_CODES).optional(),
 });
 
 export type ExportRecord = z.infer<typeof exportRecordSchema>;
+
+export function isVideoFormat(format: ExportFormat): format is VideoFormat {
+  return VIDEO_FORMATS.some(videoFormat => videoFormat === format);
+}
+
+export function containsVideo(format: ExportFormat): boolean {
+  return isVideoFormat(format) || format === 'zip';
+}
+
+export function isDirectoryFormat(format: ExportFormat): boolean {
+  return format === 'markdown' || format === 'screenshots';
+}

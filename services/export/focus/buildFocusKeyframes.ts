@@ -15,7 +15,11 @@ const POINT_MARGIN = 0.12;
 const CONTROL_MARGIN = 0.03;
 
 function getFocusRect(project: Project, interaction: Interaction): Rect {
-  const {x, y, targetRect} = interaction;
+  const {kind, x, y, targetRect} = interaction;
+  if (kind === 'screenChange') {
+    // The action that caused it left no visible trace, so it can be anywhere.
+    return FULL_FRAME_RECT;
+  }
   const shortSidePx = Math.min(project.width, project.height);
   const addMargin = (rect: Rect, margin: number): Rect =>
     expandRect(
@@ -32,17 +36,9 @@ function getFocusRect(project: Project, interaction: Interaction): Rect {
   );
 }
 
-/** A field stays in focus while it is typed into. A screen change has no position of its own. */
+/** A field stays in focus while it is typed into. */
 function getFocusTimesMs({kind, atMs, endMs}: Interaction): number[] {
-  switch (kind) {
-    case 'tap':
-    case 'scroll':
-      return [atMs];
-    case 'textEntry':
-      return [atMs, endMs];
-    case 'screenChange':
-      return [];
-  }
+  return kind === 'textEntry' ? [atMs, endMs] : [atMs];
 }
 
 /** Returns the areas that an exported video must show, sorted by `atMs`. */
