@@ -17,8 +17,16 @@ export const interactionSchema = z.object({
   targetRect: rectSchema.optional(),
   /** The on-screen keyboard of a `textEntry`. */
   keyboardRect: rectSchema.optional(),
+  /** The characters that a `textEntry` typed. */
+  typedRect: rectSchema.optional(),
+  /** Where the content that a `scroll` reveals lies, as the user saw the screen. */
+  direction: z.enum(['up', 'down', 'left', 'right']).optional(),
+  /** True when the action leads back to a screen that was left earlier. */
+  isReturn: z.boolean().optional(),
 });
 
 export type Interaction = z.infer<typeof interactionSchema>;
 
 export type InteractionKind = Interaction['kind'];
+
+export type ScrollDirection = NonNullable<Interaction['direction']>;

@@ -3,13 +3,18 @@ import type {Rect, Size} from '../../models';
 /** One 32-bit word holds one row of a cell. */
 export const CELL_SIZE_PX = 4;
 
+/** The cell became slightly and evenly lighter or darker, as under a highlight. */
+export const TINTED_CELL = 1;
+/** At least one pixel of the cell changed strongly, as at a new edge or glyph. */
+export const REDRAWN_CELL = 2;
+
 /** One value for each square cell of a frame of `width` × `height` pixels. */
 export type CellGrid = Size & {
   columnCount: number;
   rowCount: number;
-  /** Row-major. 0 marks an unchanged cell. */
+  /** Row-major: 0 for an unchanged cell, `TINTED_CELL` or `REDRAWN_CELL`. */
   cells: Uint8Array;
-  /** The indices of the non-zero `cells`, in no particular order. */
+  /** The indices of the non-zero `cells`, ascending. */
   changedIndices: number[];
 };
 

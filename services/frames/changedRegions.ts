@@ -1,42 +1,89 @@
 import type {Rect} from '../../models';
-import {toFrameRect, type CellBounds, type CellGrid} from './cellGrid';
+import {
+  REDRAWN_CELL,
+  toFrameRect,
+  type CellBounds,
+  type CellGrid,
+} from './cellGrid';
 
-/** Separates the spaces inside one line of text from the distance between two controls. */
-const MAX_COLUMN_GAP = 3;
+/** In cells. Separates the spaces inside a line of text from the distance between two controls. */
+const MAX_COLUMN_DISTANCE = 3;
+/** Separates a highlight from the isolated tinted cells that a keyframe leaves. */
+const MIN_TINTED_CELL_COUNT = 4;
 
-/** Returns the bounding rects of the groups of adjacent changed cells. */
-export function findChangedRects(grid: CellGrid): Rect[] {
-  const {cells, columnCount, rowCount} = grid;
-  let regions: CellBounds[] = [];
-  if (grid.changedIndices.length === 0) {
-    return [];
-  }
-  for (let row = 0; row < rowCount; row++) {
-    for (let column = 0; column < columnCount; column++) {
-      if (cells[row * columnCount + column] === 0) {
-        continue;
-      }
-      const run = {left: column, right: column, top: row, bottom: row};
-      while (
-        column + 1 < columnCount &&
-        cells[row * columnCount + column + 1]
-      ) {
-        run.right = ++column;
-      }
-      regions = regions.filter(region => {
-        const isAdjacent =
-          region.bottom >= row - 1 &&
-          region.left <= run.right + MAX_COLUMN_GAP &&
-          run.left <= region.right + MAX_COLUMN_GAP;
-        if (isAdjacent) {
-          run.left = Math.min(run.left, region.left);
-          run.right = Math.max(run.right, region.right);
-          run.top = Math.min(run.top, region.top);
-        }
-        return !isAdjacent;
-      });
-      regions.push(run);
+type CellCounts = {cellCount: number; redrawnCellCount: number};
+
+type CellGroup = CellBounds & CellCounts;
+
+/** A group of adjacent changed cells. */
+export type ChangedRegion = CellCounts & {rect: Rect};
+
+/** Returns the horizontal runs of changed cells, in row-major order. */
+function findRuns({cells, changedIndices, columnCount}: CellGrid): CellGroup[] {
+  const runs: CellGroup[] = [];
+  for (let position = 0; position < changedIndices.length; ) {
+    const startPosition = position;
+    const firstIndex = changedIndices[position];
+    const row = Math.floor(firstIndex / columnCount);
+    const rowEndIndex = (row + 1) * columnCount;
+    let lastIndex = firstIndex;
+    let redrawnCellCount = 0;
+    for (
+      let index = firstIndex;
+      index < rowEndIndex && index - lastIndex <= MAX_COLUMN_DISTANCE;
+      index = changedIndices[++position] ?? rowEndIndex
+    ) {
+      lastIndex = index;
+      redrawnCellCount += cells[index] === REDRAWN_CELL ? 1 : 0;
     }
+    runs.push({
+      left: firstIndex % columnCount,
+      right: lastIndex % columnCount,
+      top: row,
+      bottom: row,
+      cellCount: position - startPosition,
+      redrawnCellCount,
+    });
   }
-  return regions.map(region => toFrameRect(region, grid));
+  return runs;
+}
+
+function absorbGroup(target: CellGroup, source: CellGroup): void {
+  target.left = Math.min(target.left, source.left);
+  target.right = Math.max(target.right, source.right);
+  target.top = Math.min(target.top, source.top);
+  target.cellCount += source.cellCount;
+  target.redrawnCellCount += source.redrawnCellCount;
+}
+
+/** Groups adjacent changed cells, and drops the groups that are scattered noise. */
+export function findChangedRegions(grid: CellGrid): ChangedRegion[] {
+  const closedGroups: CellGroup[] = [];
+  const openGroups: CellGroup[] = [];
+  for (const run of findRuns(grid)) {
+    for (let index = openGroups.length - 1; index >= 0; index--) {
+      const group = openGroups[index];
+      if (group.bottom < run.bottom - 1) {
+        closedGroups.push(group);
+        openGroups.splice(index, 1);
+      } else if (
+        group.left <= run.right + MAX_COLUMN_DISTANCE &&
+        run.left <= group.right + MAX_COLUMN_DISTANCE
+      ) {
+        absorbGroup(run, group);
+        openGroups.splice(index, 1);
+      }
+    }
+    openGroups.push(run);
+  }
+  return [...closedGroups, ...openGroups]
+    .filter(
+      group =>
+        group.redrawnCellCount > 0 || group.cellCount >= MIN_TINTED_CELL_COUNT,
+    )
+    .map(group => ({
+      rect: toFrameRect(group, grid),
+      cellCount: group.cellCount,
+      redrawnCellCount: group.redrawnCellCount,
+    }));
 }

@@ -1,17 +1,20 @@
+import {sumBy} from 'es-toolkit';
 import type {Rect} from '../../models';
 import type {Frame} from '../interfaces';
 import type {CellGrid} from './cellGrid';
-import {findChangedRects} from './changedRegions';
+import {findChangedRegions, type ChangedRegion} from './changedRegions';
 import {computeDifference} from './frameDifference';
 import {estimateMotions, type Motion} from './motion';
 
 /** What differs from the previous delivered frame, with encoder noise removed. */
 export type FrameChange = {
   grid: CellGrid;
-  /** The fraction of the cells that changed. */
-  changedFraction: number;
-  /** The normalized bounds of each group of adjacent changed cells. Empty when only noise changed. */
+  /** Empty when only noise changed. */
+  regions: ChangedRegion[];
+  /** The `rect` of each of `regions`. */
   changedRects: Rect[];
+  /** The fraction of the cells that belong to `regions`. */
+  changedFraction: number;
   /** Candidate translations of the changed content, best first. */
   motions: Motion[];
 };
@@ -21,10 +24,13 @@ export function computeFrameChange(
   current: Frame,
 ): FrameChange {
   const grid = computeDifference(previous, current);
+  const regions = findChangedRegions(grid);
   return {
     grid,
-    changedFraction: grid.changedIndices.length / grid.cells.length,
-    changedRects: findChangedRects(grid),
-    motions: estimateMotions(previous, current, grid),
+    regions,
+    changedRects: regions.map(region => region.rect),
+    changedFraction:
+      sumBy(regions, region => region.cellCount) / grid.cells.length,
+    motions: regions.length > 0 ? estimateMotions(previous, current, grid) : [],
   };
 }

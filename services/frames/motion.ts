@@ -5,25 +5,54 @@ import {CELL_SIZE_PX, type CellGrid} from './cellGrid';
 export type Motion = {
   dx: number;
   dy: number;
-  /** The fraction of the changed content that this translation explains. */
+  /** The fraction of the change that this translation explains. */
   support: number;
 };
 
-const PROBE_COUNT = 64;
-/** Separates resampling error from different content. */
-const MATCH_TOLERANCE = 6;
-const MIN_SUPPORT = 0.5;
+const PROBE_COUNT = 96;
+/** Separates moving content from a glyph or a caret, whose few probes match anywhere. */
+const MIN_PROBE_COUNT = 20;
+/** The luma difference that separates a moved edge from a tint. */
+const MIN_PROBE_CONTRAST = 5;
+/** Separates a translation from the best accidental match. */
+const MIN_SUPPORT = 0.25;
+/** The search drops a shift once it is this many probes behind `MIN_SUPPORT`. */
+const SEARCH_SLACK = 1.25;
+const SEARCH_PROBE_COUNT = 48;
+const MAX_CANDIDATE_COUNT = 3;
+const SUBPIXEL_OFFSETS = [0, -0.25, 0.25, -0.5, 0.5];
+/** Its multiples, modulo 1, spread any number of probes evenly over the changed cells. */
+const GOLDEN_RATIO = 0.618034;
 
-function selectProbes(
-  previous: Frame,
-  current: Frame,
-  grid: CellGrid,
-): number[] {
+/** Pixels that changed strongly, with the two frames that they index. */
+type Probes = {
+  previousLuma: Uint8Array;
+  currentLuma: Uint8Array;
+  pixelIndices: number[];
+  contrasts: number[];
+};
+
+/** `stride` is the distance in `luma` between two neighbouring pixels on the axis. */
+type Candidate = {stride: number; shift: number; support: number};
+
+function selectProbes(previous: Frame, current: Frame, grid: CellGrid): Probes {
   const {changedIndices, columnCount, width, height} = grid;
-  const stride = Math.max(1, changedIndices.length / PROBE_COUNT);
-  const probes: number[] = [];
-  for (let position = 0; position < changedIndices.length; position += stride) {
-    const cellIndex = changedIndices[Math.floor(position)];
+  const probes: Probes = {
+    previousLuma: previous.luma,
+    currentLuma: current.luma,
+    pixelIndices: [],
+    contrasts: [],
+  };
+  const attemptCount = Math.min(changedIndices.length, 2 * PROBE_COUNT);
+  for (
+    let attempt = 1;
+    attempt <= attemptCount && probes.contrasts.length < PROBE_COUNT;
+    attempt++
+  ) {
+    const cellIndex =
+      changedIndices[
+        Math.floor(((attempt * GOLDEN_RATIO) % 1) * changedIndices.length)
+      ];
     const left = Math.min(
       (cellIndex % columnCount) * CELL_SIZE_PX,
       width - CELL_SIZE_PX,
@@ -33,60 +62,143 @@ function selectProbes(
       height - CELL_SIZE_PX,
     );
     let bestIndex = 0;
-    let bestDelta = -1;
+    let bestContrast = 0;
     for (let offset = 0; offset < CELL_SIZE_PX; offset++) {
       const index = (top + offset) * width + left + offset;
-      const delta = Math.abs(current.luma[index] - previous.luma[index]);
-      if (delta > bestDelta) {
-        bestDelta = delta;
+      const contrast = Math.abs(current.luma[index] - previous.luma[index]);
+      if (contrast > bestContrast) {
+        bestContrast = contrast;
         bestIndex = index;
       }
     }
-    probes.push(bestIndex);
+    if (bestContrast >= MIN_PROBE_CONTRAST) {
+      probes.pixelIndices.push(bestIndex);
+      probes.contrasts.push(bestContrast);
+    }
   }
   return probes;
 }
 
-/** Returns the best vertical and horizontal translations, by descending `support`. */
+/**
+ * Tries every whole-pixel shift on one axis. A probe supports a shift when its new value came
+ * from there and its old value went there; either test alone passes on any plain background.
+ */
+function searchAxis(
+  {previousLuma, currentLuma, pixelIndices, contrasts}: Probes,
+  stride: number,
+  maxShift: number,
+): Candidate[] {
+  const probeCount = Math.min(SEARCH_PROBE_COUNT, pixelIndices.length);
+  const candidates: Candidate[] = [];
+  for (let shift = -maxShift; shift <= maxShift; shift++) {
+    const offset = shift * stride;
+    let surplus = SEARCH_SLACK;
+    for (let probe = 0; probe < probeCount && surplus >= 0; probe++) {
+      const index = pixelIndices[probe];
+      const arrivalError = currentLuma[index] - previousLuma[index - offset];
+      const departureError = previousLuma[index] - currentLuma[index + offset];
+      const squaredError =
+        arrivalError * arrivalError + departureError * departureError;
+      const squaredContrast = contrasts[probe] * contrasts[probe];
+      // Outside the frame the error is NaN, which fails this comparison.
+      surplus +=
+        4 * squaredError < squaredContrast ? 1 - MIN_SUPPORT : -MIN_SUPPORT;
+    }
+    if (surplus >= 0) {
+      candidates.push({
+        stride,
+        shift,
+        support: MIN_SUPPORT + (surplus - SEARCH_SLACK) / probeCount,
+      });
+    }
+  }
+  return candidates;
+}
+
+/** Applies the test of `searchAxis` to every probe, for a fractional `shift`. */
+function measureSupport(
+  {previousLuma, currentLuma, pixelIndices, contrasts}: Probes,
+  stride: number,
+  shift: number,
+): number {
+  const nearOffset = Math.floor(shift) * stride;
+  const farOffset = nearOffset + stride;
+  const farWeight = shift - Math.floor(shift);
+  const nearWeight = 1 - farWeight;
+  let matchCount = 0;
+  for (let probe = 0; probe < pixelIndices.length; probe++) {
+    const index = pixelIndices[probe];
+    const arrivalError =
+      currentLuma[index] -
+      nearWeight * previousLuma[index - nearOffset] -
+      farWeight * previousLuma[index - farOffset];
+    const departureError =
+      previousLuma[index] -
+      nearWeight * currentLuma[index + nearOffset] -
+      farWeight * currentLuma[index + farOffset];
+    const squaredError =
+      arrivalError * arrivalError + departureError * departureError;
+    if (4 * squaredError < contrasts[probe] * contrasts[probe]) {
+      matchCount++;
+    }
+  }
+  return matchCount / pixelIndices.length;
+}
+
+function compareSupport(first: Candidate, second: Candidate): number {
+  return second.support - first.support;
+}
+
+function selectDistinctCandidates(candidates: Candidate[]): Candidate[] {
+  const selected: Candidate[] = [];
+  for (const candidate of [...candidates].sort(compareSupport)) {
+    const isDistinct = selected.every(
+      ({stride, shift}) =>
+        stride !== candidate.stride || Math.abs(shift - candidate.shift) > 1,
+    );
+    if (isDistinct && selected.length < MAX_CANDIDATE_COUNT) {
+      selected.push(candidate);
+    }
+  }
+  return selected;
+}
+
+function refineCandidate(
+  probes: Probes,
+  {stride, shift}: Candidate,
+): Candidate {
+  return SUBPIXEL_OFFSETS.map(offset => ({
+    stride,
+    shift: shift + offset,
+    support: measureSupport(probes, stride, shift + offset),
+  })).sort(compareSupport)[0];
+}
+
+/** Returns the vertical and horizontal translations that explain the change, by descending `support`. */
 export function estimateMotions(
   previous: Frame,
   current: Frame,
   grid: CellGrid,
 ): Motion[] {
-  if (grid.changedIndices.length < PROBE_COUNT) {
+  const probes = selectProbes(previous, current, grid);
+  if (probes.contrasts.length < MIN_PROBE_COUNT) {
     return [];
   }
-  const probes = selectProbes(previous, current, grid);
-  function searchAxis(unitX: number, unitY: number, maxShift: number): Motion {
-    let best = {shift: 0, mismatchCount: probes.length * (1 - MIN_SUPPORT) + 1};
-    for (
-      let shift = 1;
-      shift <= maxShift;
-      shift = shift > 0 ? -shift : 1 - shift
-    ) {
-      const offset = shift * (unitY * grid.width + unitX);
-      let mismatchCount = 0;
-      for (
-        let index = 0;
-        index < probes.length && mismatchCount < best.mismatchCount;
-        index++
-      ) {
-        const delta =
-          current.luma[probes[index]] - previous.luma[probes[index] - offset];
-        mismatchCount +=
-          delta <= MATCH_TOLERANCE && delta >= -MATCH_TOLERANCE ? 0 : 1;
-      }
-      if (mismatchCount < best.mismatchCount) {
-        best = {shift, mismatchCount};
-      }
-    }
-    return {
-      dx: unitX && best.shift,
-      dy: unitY && best.shift,
-      support: 1 - best.mismatchCount / probes.length,
-    };
-  }
-  return [searchAxis(0, 1, grid.height / 3), searchAxis(1, 0, grid.width / 3)]
-    .filter(motion => motion.support >= MIN_SUPPORT)
-    .sort((first, second) => second.support - first.support);
+  const {width, height} = grid;
+  const candidates = [
+    ...selectDistinctCandidates([
+      ...searchAxis(probes, width, Math.floor(height / 2)),
+      ...searchAxis(probes, 1, Math.floor(width / 2)),
+    ]),
+    // A shift below one pixel matches no whole-pixel shift.
+    {stride: width, shift: 0, support: 0},
+    {stride: 1, shift: 0, support: 0},
+  ];
+  return selectDistinctCandidates(
+    candidates.map(candidate => refineCandidate(probes, candidate)),
+  )
+    .filter(({support}) => support >= MIN_SUPPORT)
+    .map(({stride, shift, support}) =>
+      stride === 1 ? {dx: shift, dy: 0, support} : {dx: 0, dy: shift, support},
+    );
 }

@@ -2,9 +2,13 @@ import type {Interaction} from '../../models';
 import {computeFrameChange, type FrameChange} from '../frames/frameChange';
 import type {Frame, ProgressListener} from '../interfaces';
 import type {ProjectJob} from '../jobs/projectJob';
-import {createId} from '../storage/createId';
 import {forEachFrame} from '../video/forEachFrame';
-import {getCenter, unionRects} from '../video/rects';
+import type {Action} from './action';
+import {createInteractionDetector} from './interactionDetector';
+import {toInteraction} from './toInteraction';
+
+/** Separates a scroll that reveals something from a bounce or a slipping finger. */
+const MIN_SCROLL_DISTANCE_PX = 16;
 
 export type DetectionOptions = {
   onProgress: ProgressListener;
@@ -12,47 +16,38 @@ export type DetectionOptions = {
   onFrame(frame: Frame, change: FrameChange | undefined): void | Promise<void>;
 };
 
-/** Separates the phases of one action from the next action. */
-const MAX_BURST_GAP_MS = 500;
-/** Separates a caret from a pressed control. */
-const MIN_CHANGED_FRACTION = 0.003;
-/** Separates a pressed control from a transition. */
-const MAX_PRESS_FRACTION = 0.15;
+function isBounce({offset}: Action): boolean {
+  return (
+    offset !== undefined &&
+    Math.hypot(offset.x, offset.y) < MIN_SCROLL_DISTANCE_PX
+  );
+}
 
 /** Streams the recording once and returns its interactions in time order. */
 export async function detectInteractions(
   job: ProjectJob,
   {onProgress, onFrame}: DetectionOptions,
 ): Promise<Interaction[]> {
-  const {id: projectId, durationMs} = job.project;
-  const interactions: Interaction[] = [];
+  const {id: projectId, durationMs, orientationChanges} = job.project;
+  const detector = createInteractionDetector(
+    orientationChanges,
+    job.yieldIfDue,
+  );
   let previousFrame: Frame | undefined;
   await forEachFrame(job, {startMs: 0, endMs: durationMs}, async frame => {
-    const change = previousFrame && computeFrameChange(previousFrame, frame);
+    let change: FrameChange | undefined;
+    if (previousFrame) {
+      change = computeFrameChange(previousFrame, frame);
+      await detector.addFrame(previousFrame, frame, change);
+      await job.yieldIfDue();
+    }
     previousFrame = frame;
     await onFrame(frame, change);
     onProgress(frame.atMs / durationMs);
-    if (!change || change.changedFraction < MIN_CHANGED_FRACTION) {
-      return;
-    }
-    const last = interactions.at(-1);
-    if (last && frame.atMs - last.endMs <= MAX_BURST_GAP_MS) {
-      last.endMs = frame.atMs;
-      return;
-    }
-    const rect = change.changedRects.reduce(unionRects);
-    const isPress = change.changedFraction <= MAX_PRESS_FRACTION;
-    interactions.push({
-      id: createId(),
-      projectId,
-      atMs: frame.atMs,
-      endMs: frame.atMs,
-      kind: isPress ? 'tap' : 'screenChange',
-      ...getCenter(rect),
-      confidence: 0.5,
-      targetRect: isPress ? rect : undefined,
-    });
   });
+  const actions = await detector.finishDetection();
   onProgress(1);
-  return interactions;
+  return actions
+    .filter(action => !isBounce(action))
+    .map(action => toInteraction(action, projectId));
 }

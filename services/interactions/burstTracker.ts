@@ -1,0 +1,103 @@
+import type {Frame} from '../interfaces';
+import type {FilteredActivity} from './animationFilter';
+import {getChangedFraction, isCaret} from './frameActivity';
+import {
+  getSignature,
+  getSignatureDistance,
+  type ScreenSignature,
+} from './screenSignature';
+
+/** Separates dropped frames inside an animation from its end. */
+const MAX_FRAME_GAP_MS = 110;
+/** Bounds the memory of a burst that never ends, such as a full-screen video. */
+export const MAX_BURST_FRAME_COUNT = 150;
+/** Separates the settling of an animation from its main part, as a ratio of changed areas. */
+const SETTLED_RATIO = 0.2;
+/** Of the viewport. Separates a transition from the feedback of a press. */
+const MIN_TRANSITION_FRACTION = 0.15;
+
+/** Consecutive frames with activity. */
+export type Burst = {
+  activities: FilteredActivity[];
+  /** The stable frame before the burst. */
+  frameBefore: Frame;
+  firstFrame: Frame;
+  lastFrame: Frame;
+  /** The sum of the signature distances between consecutive frames. */
+  pathDistance: number;
+};
+
+export type BurstTracker = {
+  /** Returns the burst that ended before `frame`, if any. */
+  addFrame(
+    previousFrame: Frame,
+    frame: Frame,
+    activity: FilteredActivity,
+  ): Burst | undefined;
+  /** Returns the burst that is open at the end of the recording, if any. */
+  endBurst(): Burst | undefined;
+};
+
+/** True when `next` starts a new transition while the previous one is settling. */
+function isRestart(
+  activities: FilteredActivity[],
+  next: FilteredActivity,
+): boolean {
+  const nextFraction = getChangedFraction(next);
+  if (nextFraction < MIN_TRANSITION_FRACTION) {
+    return false;
+  }
+  const recentFraction = Math.max(
+    ...activities.slice(-2).map(getChangedFraction),
+  );
+  return (
+    recentFraction < SETTLED_RATIO * nextFraction &&
+    activities.some(
+      activity =>
+        getChangedFraction(activity) >=
+        Math.max(MIN_TRANSITION_FRACTION, recentFraction / SETTLED_RATIO),
+    )
+  );
+}
+
+export function createBurstTracker(): BurstTracker {
+  let openBurst: (Burst & {signature: ScreenSignature}) | undefined;
+
+  function endBurst(): Burst | undefined {
+    const burst = openBurst;
+    openBurst = undefined;
+    return burst;
+  }
+
+  return {
+    addFrame(previousFrame, frame, activity) {
+      if (activity.patches.every(isCaret)) {
+        return undefined;
+      }
+      const hasEnded =
+        openBurst &&
+        (frame.atMs - openBurst.lastFrame.atMs > MAX_FRAME_GAP_MS ||
+          openBurst.activities.length >= MAX_BURST_FRAME_COUNT ||
+          isRestart(openBurst.activities, activity));
+      const endedBurst = hasEnded ? endBurst() : undefined;
+      openBurst ??= {
+        activities: [],
+        frameBefore: previousFrame,
+        firstFrame: frame,
+        lastFrame: frame,
+        pathDistance: 0,
+        signature: getSignature(previousFrame),
+      };
+      const signature = getSignature(frame);
+      openBurst.activities.push(activity);
+      openBurst.lastFrame = frame;
+      openBurst.pathDistance += getSignatureDistance(
+        openBurst.signature,
+        signature,
+      );
+      openBurst.signature = signature;
+      return endedBurst;
+    },
+    endBurst,
+  };
+}

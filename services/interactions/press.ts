@@ -1,0 +1,94 @@
+import {maxBy} from 'es-toolkit';
+import type {Rect} from '../../models';
+import {expandRect, getArea, intersectRects, unionRects} from '../video/rects';
+import {
+  getBounds,
+  getChangedArea,
+  type FrameActivity,
+  type Patch,
+} from './frameActivity';
+import type {Viewport} from './viewport';
+
+/** Of the viewport. Separate a row, a button or a card from a part of a transition. */
+const MAX_CONTROL_AREA = 0.18;
+const MAX_CONTROL_HEIGHT = 0.3;
+/** Of a frame's change. Separates feedback at one position from a change all over the screen. */
+const MIN_PRESS_SHARE = 0.7;
+/** Separate thin lines that cross the screen from a highlight, and from sparse content. */
+const MIN_FILL_RATIO = 0.2;
+const MAX_HAIRLINE_WIDTH_PX = 6;
+/** Separates the next ring of a ripple from another control. */
+const MAX_RIPPLE_GAP_PX = 4;
+/** Of the width. Separates a keyboard or a sheet from a control at the bottom edge. */
+const MIN_PANEL_WIDTH = 0.85;
+
+/** The feedback at the start of a burst. */
+export type Press = {
+  /** The first highlight, which is centred on the finger. */
+  contactRect: Rect;
+  /** The area that the highlight spread over. */
+  rect: Rect;
+  /** True when the burst shows nothing but the press. */
+  isAlone: boolean;
+};
+
+export function isControlSized(rect: Rect, {width, height}: Viewport): boolean {
+  return (
+    rect.h <= MAX_CONTROL_HEIGHT * height &&
+    getArea(rect) <= MAX_CONTROL_AREA * width * height
+  );
+}
+
+export function isBottomPanel({rect}: Patch, viewport: Viewport): boolean {
+  return (
+    rect.y + rect.h >= viewport.height &&
+    rect.w >= MIN_PANEL_WIDTH * viewport.width &&
+    isControlSized(rect, viewport)
+  );
+}
+
+export function areAdjacent(first: Rect, second: Rect): boolean {
+  return (
+    getArea(intersectRects(expandRect(first, MAX_RIPPLE_GAP_PX, 0), second)) > 0
+  );
+}
+
+function isHairline({rect, areaPx}: Patch): boolean {
+  return (
+    areaPx < MIN_FILL_RATIO * getArea(rect) &&
+    areaPx <= MAX_HAIRLINE_WIDTH_PX * (rect.w + rect.h)
+  );
+}
+
+/** Returns the small highlight that precedes any larger change, and follows it while it spreads. */
+export function findPress(activities: FrameActivity[]): Press | undefined {
+  let press: Press | undefined;
+  for (const {patches: allPatches, viewport} of activities) {
+    const patches = allPatches.filter(
+      patch => !isHairline(patch) && !isBottomPanel(patch, viewport),
+    );
+    const largestPatch = maxBy(patches, patch => patch.areaPx);
+    if (!largestPatch) {
+      continue;
+    }
+    const knownRect: Rect = press?.rect ?? largestPatch.rect;
+    const adjacentPatches = patches.filter(patch =>
+      areAdjacent(knownRect, patch.rect),
+    );
+    if (
+      getChangedArea(adjacentPatches) <
+      MIN_PRESS_SHARE * getChangedArea(patches)
+    ) {
+      return press;
+    }
+    const rect = unionRects(knownRect, getBounds(adjacentPatches));
+    if (!isControlSized(rect, viewport)) {
+      return press;
+    }
+    press = {contactRect: press?.contactRect ?? rect, rect, isAlone: false};
+  }
+  const hasPanel = activities.some(({patches, viewport}) =>
+    patches.some(patch => isBottomPanel(patch, viewport)),
+  );
+  return press && {...press, isAlone: !hasPanel};
+}

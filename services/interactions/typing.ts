@@ -1,0 +1,130 @@
+import {maxBy} from 'es-toolkit';
+import type {Rect} from '../../models';
+import {getArea, getCenter, intersectRects} from '../video/rects';
+import {CONFIDENCE, type Action} from './action';
+import type {Burst} from './burstTracker';
+import type {TextLine} from './caretTracker';
+import {findFieldBounds} from './fieldBounds';
+import {getChangedArea, getChangedFraction, isCaret} from './frameActivity';
+import {isBottomPanel} from './press';
+import type {Viewport} from './viewport';
+
+/** Of the height. The highest and the lowest top edge of an on-screen keyboard. */
+const KEYBOARD_TOP_RANGE = {
+  portrait: {min: 0.55, max: 0.67},
+  landscape: {min: 0.35, max: 0.6},
+};
+/** Separates Shift or a key's release from a tap that has nothing to do with the text. */
+const MAX_EDIT_DISTANCE_MS = 1000;
+/** Of the viewport. Separates keys and suggestions from a transition. */
+const MAX_KEY_FRACTION = 0.15;
+/** Separates typing on a hardware or hidden keyboard from a caret that was moved once. */
+const MIN_UNSEEN_KEY_COUNT = 2;
+
+function getKeyboardTopRange({width, height}: Viewport): {
+  min: number;
+  max: number;
+} {
+  const {min, max} =
+    KEYBOARD_TOP_RANGE[width > height ? 'landscape' : 'portrait'];
+  return {min: min * height, max: Math.round(max * height)};
+}
+
+function isOnKeyboard(rect: Rect, line: TextLine, viewport: Viewport): boolean {
+  return (
+    getCenter(rect).y >
+    Math.max(getKeyboardTopRange(viewport).min, line.rect.y + line.rect.h)
+  );
+}
+
+function isTypedInto(
+  {activities, firstFrame, lastFrame}: Burst,
+  line: TextLine,
+): boolean {
+  const {viewport} = activities[0];
+  const patches = activities[0].patches.filter(patch => !isCaret(patch));
+  const hasEditWithin = (marginMs: number): boolean =>
+    line.editTimesMs.some(
+      editMs =>
+        editMs >= firstFrame.atMs - marginMs &&
+        editMs <= lastFrame.atMs + marginMs,
+    );
+  const transition = activities.find(
+    activity => getChangedFraction(activity) > MAX_KEY_FRACTION,
+  );
+  // Search results may follow a character, but a transition without one is not typing.
+  if (
+    patches.some(patch => isBottomPanel(patch, viewport)) ||
+    (transition &&
+      !line.editTimesMs.some(
+        editMs => editMs >= firstFrame.atMs && editMs <= transition.atMs,
+      ))
+  ) {
+    return false;
+  }
+  const keyPatches = patches.filter(({rect}) =>
+    isOnKeyboard(rect, line, viewport),
+  );
+  const linePatches = patches.filter(
+    ({rect}) => getArea(intersectRects(rect, line.rect)) === getArea(rect),
+  );
+  if (
+    2 * getChangedArea([...keyPatches, ...linePatches]) <
+    getChangedArea(patches)
+  ) {
+    return false;
+  }
+  return keyPatches.length > 0
+    ? hasEditWithin(MAX_EDIT_DISTANCE_MS)
+    : hasEditWithin(0) &&
+        line.blinkCount > 0 &&
+        line.advanceCount >= MIN_UNSEEN_KEY_COUNT;
+}
+
+/** Covers every key, popup and suggestion that changed. Undefined when no key is visible. */
+function findKeyboardRect(
+  {activities}: Burst,
+  line: TextLine,
+): Rect | undefined {
+  const {viewport} = activities[0];
+  const keyTops = activities
+    .flatMap(activity => activity.patches)
+    .filter(({rect}) => isOnKeyboard(rect, line, viewport))
+    .map(({rect}) => rect.y);
+  if (keyTops.length === 0) {
+    return undefined;
+  }
+  const {min, max} = getKeyboardTopRange(viewport);
+  const top = Math.max(
+    Math.min(max, ...keyTops),
+    Math.floor(min),
+    line.rect.y + line.rect.h,
+  );
+  return {x: 0, y: top, w: viewport.width, h: viewport.height - top};
+}
+
+/** Returns a text entry when `burst` consists of key presses that change one of `lines`. */
+export function findTextEntry(
+  burst: Burst,
+  lines: TextLine[],
+): Action | undefined {
+  const line = maxBy(
+    lines.filter(candidate => isTypedInto(burst, candidate)),
+    candidate => candidate.blinkCount + candidate.advanceCount,
+  );
+  if (!line) {
+    return undefined;
+  }
+  const {viewport} = burst.activities[0];
+  return {
+    kind: 'textEntry',
+    viewport,
+    startMs: burst.firstFrame.atMs,
+    endMs: burst.lastFrame.atMs,
+    point: getCenter(line.rect),
+    confidence: CONFIDENCE.observed,
+    targetRect: findFieldBounds(burst.frameBefore, viewport, line.rect),
+    keyboardRect: findKeyboardRect(burst, line),
+    typedRect: line.rect,
+  };
+}
