@@ -1,10 +1,5 @@
-import {groupBy, meanBy} from 'es-toolkit';
-import {
-  FULL_FRAME_RECT,
-  type RecognizedLine,
-  type Rect,
-  type Size,
-} from '../../models';
+import {clamp, groupBy, meanBy} from 'es-toolkit';
+import {FULL_FRAME_RECT, type RecognizedLine, type Rect} from '../../models';
 import type {TextRecognizer} from '../../services/interfaces';
 import {
   mapFromRegion,
@@ -33,44 +28,43 @@ export const TESSERACT_ENVIRONMENT = {OMP_THREAD_LIMIT: '1'};
 
 /** Tesseract misses the small text of a frame with a shorter long side. */
 const MIN_LONG_SIDE_PX = 1400;
-/** The background is estimated on a grid with about this many cells along the frame. */
-const GRID_CELL_COUNT = 400;
-/** In grid cells. Separates a glyph from a button or a bubble. */
-const BACKGROUND_RADIUS = 7;
-/** In grid cells. Separates a border from the horizontal stroke of a glyph. */
-const MIN_BORDER_LENGTH = 16;
+/** A fraction of the frame's long side. Separates a surface or a border from a glyph's stroke. */
+const MIN_BACKGROUND_RUN = 1 / 32;
+/** The luma difference that separates an edge from encoder noise. */
+const NOISE_LUMA = 8;
+const CONTRAST_GAIN = 2;
 
 /**
- * Returns the filters that turn all text dark on white and erase horizontal borders.
- * Tesseract applies one threshold to the whole image, and skips text inside an outline.
+ * Rewrites `luma` as dark text on white, without borders. Tesseract applies one threshold to
+ * the whole image and skips text inside an outline, so it misses buttons, toasts and fields.
  */
-function getContrastFilters(imageSize: Size, frameSize: Size): string[] {
-  const longSidePx = Math.max(frameSize.width, frameSize.height);
-  const scale = Math.ceil(MIN_LONG_SIDE_PX / longSidePx);
-  const cellPx = Math.round((scale * longSidePx) / GRID_CELL_COUNT);
-  const sidesPx = [scale * imageSize.width, scale * imageSize.height];
-  const size = sidesPx.join(':');
-  const gridSize = sidesPx
-    .map(sidePx =>
-      Math.max(2 * BACKGROUND_RADIUS + 1, Math.round(sidePx / cellPx)),
-    )
-    .join(':');
-  const borderPx = MIN_BORDER_LENGTH * cellPx + 1;
-  const graph = [
-    `scale=${size},split[image][copy]`,
-    `[copy]scale=${gridSize}:flags=neighbor,median=${BACKGROUND_RADIUS},scale=${size}:flags=neighbor[background]`,
-    '[image][background]blend=all_mode=difference[foreground]',
-    `color=white:s=${
-      borderPx + 1
-    }x2,format=gray,crop=${borderPx}:1,trim=end_frame=1[border]`,
-    '[foreground][border]morpho=tophat',
-  ];
-  return [
-    'setpts=0',
-    graph.join(';'),
-    // Drops encoder noise, doubles the contrast and inverts.
-    "lut=c0='255-clip((val-8)*2,0,255)'",
-  ];
+function subtractBackground(
+  luma: Uint8Array,
+  width: number,
+  minRunPx: number,
+): void {
+  // Each column keeps the value of the last long, even run that crossed it.
+  const background = Uint8Array.from(luma.subarray(0, width));
+  for (let offset = 0; offset < luma.length; offset += width) {
+    const row = luma.subarray(offset, offset + width);
+    let runStart = 0;
+    for (let x = 1; x <= width; x++) {
+      if (x === width || Math.abs(row[x] - row[x - 1]) > NOISE_LUMA) {
+        if (x - runStart >= minRunPx) {
+          background.set(row.subarray(runStart, x), runStart);
+        }
+        runStart = x;
+      }
+    }
+    for (let x = 0; x < width; x++) {
+      const difference = row[x] - background[x];
+      // A running median, for photos, which have no even runs.
+      background[x] += Math.sign(difference);
+      row[x] =
+        255 -
+        clamp(CONTRAST_GAIN * (Math.abs(difference) - NOISE_LUMA), 0, 255);
+    }
+  }
 }
 
 function parseLines(
@@ -111,8 +105,10 @@ export const desktopTextRecognizer: TextRecognizer = {
     if (crop.w === 0 || crop.h === 0) {
       return [];
     }
+    const longSidePx = Math.max(frameSize.width, frameSize.height);
+    const scale = Math.ceil(MIN_LONG_SIDE_PX / longSidePx);
     const imageSize = rotateSize(
-      {width: crop.w, height: crop.h},
+      {width: scale * crop.w, height: scale * crop.h},
       rotationDegrees,
     );
     const decodeArguments = await getDecodeArguments(
@@ -122,13 +118,18 @@ export const desktopTextRecognizer: TextRecognizer = {
         'format=gray',
         `crop=${crop.w}:${crop.h}:${crop.x}:${crop.y}`,
         ROTATION_FILTERS[rotationDegrees],
-        ...getContrastFilters(imageSize, frameSize),
+        `scale=${imageSize.width}:${imageSize.height}`,
       ],
     );
     const image = await runProcess(
       'ffmpeg',
       [...decodeArguments, '-c:v', 'pgm', '-f', 'image2pipe', '-'],
       {errorCode: 'video/unreadable'},
+    );
+    subtractBackground(
+      image.subarray(-imageSize.width * imageSize.height),
+      imageSize.width,
+      MIN_BACKGROUND_RUN * scale * longSidePx,
     );
     const tsv = await runProcess(
       'tesseract',
