@@ -1,0 +1,86 @@
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  Badge,
+  Card,
+  EmptyState,
+  NumberBox,
+  useIsShortWindow,
+  useProject,
+} from '../generic';
+import {RecordingIndicator} from './RecordingIndicator';
+import {STOP_BROADCAST_KEY} from './stopBroadcastKey';
+
+const BROADCAST_INSTRUCTION_KEYS = [
+  'record.broadcast.openApp',
+  STOP_BROADCAST_KEY,
+  'record.broadcast.comeBack',
+] as const;
+
+function LargeIndicator(): ReactElement {
+  return (
+    <RecordingIndicator
+      size={useIsShortWindow() ? 40 : 112}
+      color="recordingIndicator"
+    />
+  );
+}
+
+export function ActiveRecording({
+  projectId,
+}: {
+  projectId: string;
+}): ReactElement {
+  const {t} = useTranslation();
+  const hasMic = useProject(projectId)?.hasMic;
+  return (
+    <EmptyState
+      illustration={<LargeIndicator />}
+      title={t('record.active.title')}
+      message={t('record.active.message')}>
+      <View style={styles.centered}>
+        {hasMic ? (
+          <Badge icon={Mic} label={t('record.active.withNarration')} />
+        ) : (
+          <Badge
+            icon={MicOff}
+            tone="neutral"
+            label={t('record.active.withoutNarration')}
+          />
+        )}
+      </View>
+    </EmptyState>
+  );
+}
+
+export function ActiveBroadcast(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      illustration={<LargeIndicator />}
+      title={t('record.broadcast.title')}
+      message={t('record.broadcast.message')}>
+      <Card contentStyle={styles.instructions}>
+        {BROADCAST_INSTRUCTION_KEYS.map((key, index) => (
+          <View key={key} accessible style={styles.instruction}>
+            <NumberBox value={index + 1} />
+            <AppText variant="bodySmall" style={styles.instructionText}>
+              {t(key)}
+            </AppText>
+          </View>
+        ))}
+      </Card>
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: {alignItems: 'center'},
+  instructions: {gap: 16, padding: 16},
+  instruction: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  instructionText: {flexShrink: 1},
+});
