@@ -16,7 +16,7 @@ function getCanonicalValue(patternType: PatternType, text: string): string {
   const compactText = normalizeText(text).text.replace(/\s/g, '');
   switch (patternType) {
     case 'email':
-      return foldText(compactText.replace(/[©®]|%40/, '@').replace(/,/g, '.'));
+      return foldText(compactText.replace(/[©®]/, '@').replace(/,/g, '.'));
     case 'phone':
     case 'cardNumber':
       return toWrittenNumber(text).replace(/\D/g, '');

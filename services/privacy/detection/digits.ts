@@ -17,7 +17,7 @@ const DIGITS_BY_CONFUSABLE: Record<string, string> = {
 
 const DIGIT_GROUP = /\d+/g;
 const CONFUSABLE = /[OoIl|ZSB]/g;
-const CONFUSABLE_WORD = /\b[\dOoIlZSB]{2,}\b/g;
+const CONFUSABLE_WORD = /\b(?:\d\|\d\d|\d\d\|\d|[\dOoIlZSB]{2,})\b/g;
 
 /** Share of equal steps that separates a calendar row, a chart axis or counting from a real number. */
 const MIN_PROGRESSION_SHARE = 0.7;
@@ -56,7 +56,7 @@ function isDamagedNumber(word: string): boolean {
   // Z, S and B are also units and model names (5S, 2B), so they need a majority of digits.
   return /[ZSB]/.test(word)
     ? digitCount >= 2 && digitCount * 2 >= word.length
-    : digitCount > 0 || word === 'OOOO';
+    : digitCount > 0 || /^[OIl]{4}$/.test(word);
 }
 
 /** Restores the digits in words that are numbers with OCR damage. Offsets stay valid. */
@@ -66,15 +66,17 @@ export function repairDigits(text: string): string {
   );
 }
 
+/** Calendars step by up to a week, and axes by small or round numbers. */
+function isCountingStep(step: number): boolean {
+  return step !== 0 && (Math.abs(step) <= 7 || step % 5 === 0);
+}
+
 /** Returns true when most of `groups` rise or fall by one constant step. */
 export function isProgression(groups: DigitGroup[]): boolean {
   const steps = groups
     .slice(1)
     .map((group, index) => Number(group.text) - Number(groups[index].text));
-  const stepCounts = countBy(
-    steps.filter(step => step !== 0),
-    step => step,
-  );
+  const stepCounts = countBy(steps.filter(isCountingStep), step => step);
   return (
     steps.length >= 2 &&
     Object.values(stepCounts).some(

@@ -6,10 +6,11 @@ export const LETTERS = String.raw`A-Za-zÀ-ÖØ-öø-\u024f\u0300-\u05f2\u0620-\
 /** Character class source: Thai, kana, Han and Hangul, in which a value can directly follow a word. */
 export const UNSPACED_LETTERS = String.raw`\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af`;
 
-const IRREGULAR_CHARACTER = /[^\n -~]/g;
+/** Includes the URL escapes of `@` and `+`, and the katakana length mark where it serves as a dash. */
+const IRREGULAR_CHARACTER = /[^\n -~ー]|%40|%2[Bb]|ー(?<=[\d０-９]ー)/g;
 const INVISIBLE_CHARACTER =
   /[\r\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
-const DASH = /[\u2010-\u2015\u2212\ufe63]/;
+const DASH = /[\u2010-\u2015\u2212\ufe63ー]/;
 const APOSTROPHE = /[\u2019\u02bc]/;
 const FULL_WIDTH_ASCII = /[\uff01-\uff5e]/;
 
@@ -27,6 +28,9 @@ function convertCharacter(character: string): string {
   }
   if (/\s/.test(character)) {
     return ' ';
+  }
+  if (character.startsWith('%')) {
+    return decodeURIComponent(character);
   }
   if (DASH.test(character)) {
     return '-';

@@ -6,8 +6,10 @@ import type {CoveredText} from './coveredText';
 export type HiddenValues = {
   /** Redacted wherever they occur. */
   values: string[];
-  /** Too short or too common to redact in a sentence; redacted where they are quoted as a label. */
-  labels: string[];
+  /** Too short or too common to redact in a sentence; redacted inside a quoted label. */
+  shortValues: string[];
+  /** Partly typed values that may be ordinary words; redacted as a whole quoted label. */
+  typedPrefixes: string[];
 };
 
 /** Separates a name or a code from an initial, an icon read as a letter, or a step number. */
@@ -61,17 +63,21 @@ export function listHiddenValues(
   const [typedPrefixes, detectedPhrases] = partition(
     [...coveredText.detectedPhrases],
     phrase =>
-      /^[A-Za-z]+\W?$/.test(phrase) &&
+      (/^[A-Za-z]+\W?$/.test(phrase) || !isDistinctive(phrase)) &&
       joinedKeys.includes(` ${getComparisonKey(phrase)}`),
   );
   const [values, shortValues] = partition(
-    [
-      ...matchedTexts,
-      ...detectedPhrases,
-      ...coveredText.userPhrases,
-      ...listPrivateWords(coveredText),
-    ],
+    [...matchedTexts, ...coveredText.userPhrases],
     isDistinctive,
   );
-  return {values, labels: [...shortValues, ...typedPrefixes]};
+  const privateWords = listPrivateWords(coveredText).filter(isDistinctive);
+  return {
+    values: [
+      ...values,
+      ...privateWords,
+      ...detectedPhrases.filter(isDistinctive),
+    ],
+    shortValues,
+    typedPrefixes,
+  };
 }

@@ -3,7 +3,12 @@ import type {Storage} from '../../storage';
 import {findSensitiveText, getComparisonKey} from '../detection';
 import {splitKeyedWords} from '../detection/comparisonKey';
 import {findTermInWords} from '../detection/findTermMatches';
-import {eraseRanges, findSpans} from '../detection/textRanges';
+import {
+  eraseRanges,
+  findSpans,
+  type TextRange,
+  type TextSpan,
+} from '../detection/textRanges';
 import {findCoveredText} from './coveredText';
 import {listHiddenValues} from './hiddenValues';
 import {getMutedRanges} from './mutedRanges';
@@ -11,8 +16,8 @@ import {redactSegmentTexts} from './redactSegments';
 import {redactRanges, type FindRanges} from './redactText';
 import {createValueIndex, findIndexedValues, hasValue} from './valueIndex';
 
-/** One word between the quotation marks of any of the six languages. */
-const QUOTED_LABEL = /(?<=[“„«‘"]\s?)[^“”„«»‘’"\s]+(?=\s?[”“»’"])/g;
+/** Steps put screen text in the quotation marks of their language. */
+const QUOTED_LABEL = /“[^“”]*”|„[^„“]*“|«[^«»]*»|‘[^‘’]*’|"[^"]*"/g;
 const EXISTING_MARKER = /\[redacted\]/g;
 
 /** Redacts patterns, custom terms, the values of accepted masks, and the screen text under them. */
@@ -35,13 +40,14 @@ export async function createProjectRedactor(
     acceptedMasks.length > 0
       ? await storage.textSamples.readSamples(projectId)
       : [];
-  const {values, labels} = listHiddenValues(
+  const {values, shortValues, typedPrefixes} = listHiddenValues(
     acceptedMasks,
     await findCoveredText(acceptedMasks, samples, yieldIfDue),
   );
   const termKeys = customTerms.map(getComparisonKey).filter(Boolean);
-  const valueIndex = createValueIndex(values);
-  const labelIndex = createValueIndex(labels);
+  const valueIndex = createValueIndex([...values, ...customTerms]);
+  const shortValueIndex = createValueIndex(shortValues);
+  const typedPrefixIndex = createValueIndex(typedPrefixes);
   // A value that is cut short no longer matches its pattern, which applies whatever the mask's state.
   const patternValueIndex = createValueIndex(
     masks
@@ -50,6 +56,20 @@ export async function createProjectRedactor(
       )
       .map(mask => mask.matchedText),
   );
+
+  function findInLabel(label: TextSpan): TextRange[] {
+    const index = hasValue(typedPrefixIndex, label.text)
+      ? typedPrefixIndex
+      : shortValueIndex;
+    return findIndexedValues(
+      index,
+      label.text,
+      splitKeyedWords(label.text),
+    ).map(({start, end}) => ({
+      start: label.start + start,
+      end: label.start + end,
+    }));
+  }
 
   const findRanges: FindRanges = originalText => {
     const text = eraseRanges(
@@ -67,9 +87,7 @@ export async function createProjectRedactor(
       ...findIndexedValues(patternValueIndex, text, words).filter(
         range => range.isTruncated,
       ),
-      ...findSpans(text, QUOTED_LABEL).filter(label =>
-        hasValue(labelIndex, label.text),
-      ),
+      ...findSpans(text, QUOTED_LABEL).flatMap(findInLabel),
     ];
   };
 

@@ -10,12 +10,12 @@ const ALPHANUMERIC = String.raw`[${LETTERS}\d]`;
 const LABEL = String.raw`${ALPHANUMERIC}[${LETTERS}\d-]*`;
 const COMMON_ENDING = `${COMMON_TOP_LEVEL_DOMAIN}(?!${ALPHANUMERIC}|@)`;
 
-/** OCR reads a small at sign as © or ®, and URLs encode it as %40. */
-const AT_SIGN = /[ \n]?(?:[@©®]|%40)[ \n]?/g;
+/** OCR reads a small at sign as © or ®. */
+const AT_SIGN = /[ \n]?[@©®][ \n]?/g;
 
-/** Matches backward from `lastIndex`. A line can wrap after punctuation, and OCR adds a space before a dot. */
+/** Matches backward from `lastIndex`. A line can wrap after punctuation, and OCR adds a space beside a dot. */
 const LOCAL_PART = new RegExp(
-  String.raw`(?<=([${LETTERS}\d_](?:[${LETTERS}\d._%+'*•-]|[._+-]\n| \.){0,${MAX_LOCAL_PART_LENGTH}}|[${UNSPACED_LETTERS}]{1,8}))`,
+  String.raw`(?<=([${LETTERS}\d_](?:[${LETTERS}\d._%+'*•-]|[._+-]\n| \.|(?<=\b[a-z]{1,20})\. (?=[a-z]+ ?@)){0,${MAX_LOCAL_PART_LENGTH}}|[${UNSPACED_LETTERS}]{1,8}))`,
   'y',
 );
 const INTACT_DOMAIN = new RegExp(
@@ -51,11 +51,13 @@ function measureDomain(text: string, atSign: string): number | undefined {
   const damagedDomain = getMatchText(DAMAGED_DOMAIN, text);
   // After a space, an at sign more often starts a handle, so the domain must look real.
   const isExact = atSign.trimEnd() === '@';
+  // After a complete domain, only an ending such as .uk continues on the next line.
+  const isWrapped =
+    COMMON_DOMAIN.test(wrappedDomain.replace('\n', '')) &&
+    (!COMMON_DOMAIN.test(intactDomain) || /\n(?:\.|m$)/.test(wrappedDomain));
   const length = Math.max(
     isExact || COMMON_DOMAIN.test(intactDomain) ? intactDomain.length : 0,
-    COMMON_DOMAIN.test(wrappedDomain.replace('\n', ''))
-      ? wrappedDomain.length
-      : 0,
+    isWrapped ? wrappedDomain.length : 0,
     isExact || damagedDomain.includes('.') ? damagedDomain.length : 0,
   );
   if (length > 0) {

@@ -18,8 +18,9 @@ const DIALLING_PREFIX = /^(?:00|011)/;
 /** After a complete number, these start another value. */
 const VALUE_SEPARATOR = /[\n/(]| {2}| - |\. /;
 
+/** With spaces alone, a short group before the number may be its country code. */
 const NORTH_AMERICAN_NUMBER =
-  /(?=[\d(+])(?<![\w+]|\w[.-])(?:\+?1[ .-]?)?(?:\(\d{3}\)[ \n-]?|\d{3}[ ./-]\n?)\d{3}[.-]\s?\d{4}(?![.-]?\d)/g;
+  /(?=[\d(+])(?<![\w+]|\w[.-])(?:(?:\+?1[ .-]?)?(?:\(\d{3}\)[ \n-]?|\d{3}[ ./-]\n?)\d{3}[.-]\s?|(?<!\b\d{1,4}\)? )[2-9]\d\d \d{3} )\d{4}(?![.-]?\d)/g;
 
 function formatE164(groups: DigitGroup[]): string {
   return `+${joinDigits(groups).replace(DIALLING_PREFIX, '')}`;
@@ -32,11 +33,12 @@ function readNumberGroups(groups: DigitGroup[]): DigitGroup[] | undefined {
     const {separator, text} = groups[count - 1];
     const isWrappedEnding =
       separator === '\n' && count === groups.length && text.length <= 4;
-    if (
-      candidates.length > 0 &&
-      VALUE_SEPARATOR.test(separator) &&
-      !isWrappedEnding
-    ) {
+    const startsDateOrDecimal =
+      separator === ' ' && groups[count]?.separator === '.';
+    const startsValue =
+      startsDateOrDecimal ||
+      (VALUE_SEPARATOR.test(separator) && !isWrappedEnding);
+    if (candidates.length > 0 && startsValue) {
       break;
     }
     const candidate = groups.slice(0, count);

@@ -9,11 +9,11 @@ const MAX_FORMATTED_LENGTH = 102;
 const MIN_DAMAGED_DIGIT_SHARE = 0.5;
 
 const IBAN_START =
-  /\b[A-Za-z](?= ?[A-Za-z][ -]?(?:\d ?[\dOoIlZSB]|[OIlZSB]\d))/g;
+  /(?:\b|(?<=IBAN))[A-Za-z](?=(?: ?[A-Za-z]|[01])[ -]?(?:\d ?[\dOoIlZSB]|[OIlZSB]\d))/g;
 const GROUPED_CHARACTERS = /^[A-Za-z\d]+(?:[ \n,.-]{1,2}[A-Za-z\d]+)*/;
 const GROUP = /[A-Za-z\d]+/g;
-const PRINTED_START =
-  /^[A-Z]{2}\w\w(?:[ -]{1,2}\w{4}\b|[A-Z\d]*$|\d{4}|[ -]\d)/;
+/** Capitals, and either groups or too few characters for a token. */
+const PRINTED_LAYOUT = /^[A-Z]{2}(?:\w{2,}[ -]|[A-Z\d]{0,21}$)/;
 
 /** The letters and digits up to a group's end, and the length of that text with its separators. */
 type Candidate = {characters: string; length: number};
@@ -28,14 +28,24 @@ function listCandidates(text: string): Candidate[] {
   );
 }
 
+function readCountryCode(text: string): string {
+  return text
+    .replace(' ', '')
+    .slice(0, 2)
+    .replace(/l(?=[A-Z])|(?<=[A-Z])[l1]/, 'I')
+    .replace('0', 'O')
+    .toUpperCase();
+}
+
 function repairCharacters(characters: string): string {
-  return characters.slice(0, 2) + replaceConfusables(characters.slice(2));
+  return readCountryCode(characters) + replaceConfusables(characters.slice(2));
 }
 
 function hasValidChecksum({characters}: Candidate): boolean {
   return (
-    isValidIBAN(characters.toUpperCase()) ||
-    isValidIBAN(repairCharacters(characters).toUpperCase())
+    isValidIBAN(
+      readCountryCode(characters) + characters.slice(2).toUpperCase(),
+    ) || isValidIBAN(repairCharacters(characters).toUpperCase())
   );
 }
 
@@ -48,8 +58,7 @@ function isMostlyDigits({characters}: Candidate): boolean {
 
 /** Returns the length of the IBAN at the start of `text`, or undefined without one. */
 function measureIban(text: string): number | undefined {
-  const countryCode = text.replace(' ', '').slice(0, 2).toUpperCase();
-  const expectedCount = countrySpecs[countryCode]?.chars;
+  const expectedCount = countrySpecs[readCountryCode(text)]?.chars;
   if (!expectedCount) {
     return undefined;
   }
@@ -67,7 +76,7 @@ function measureIban(text: string): number | undefined {
     findCandidate(expectedCount + 1);
   return candidate &&
     isMostlyDigits(candidate) &&
-    PRINTED_START.test(text.slice(0, candidate.length))
+    PRINTED_LAYOUT.test(text.slice(0, candidate.length))
     ? candidate.length
     : undefined;
 }

@@ -17,17 +17,19 @@ const REFERENCE_WORDS = [
   'commande|facture|r[ée]f[ée]rence|réf|suivi|colis|erreur',
   'ordine|fattura|riferimento|spedizione|versione|errore',
   'bestel(?:ling)?|factuur|referentie|zending|versie|fout',
+  // A spoken decimal point.
+  'point|komma|coma|virgule|virgola',
 ].join('|');
 
 const NUMBER_WORDS =
-  'number|nummer|n[uú]m[eé]ro|num|no|nr|n[°º]?|id|code|is|was|ist|lautet|es|est|è';
+  'number|nummer|n[uú]m[eé]ro|num|no|nr|n[.]?[°º]?|id|code|is|was|ist|lautet|es|est|è';
 
 const PHONE_LABEL = new RegExp(
   String.raw`\b(?:${PHONE_WORDS})(?:[ -][a-zà-ÿ]+){0,3}\W{0,4}$`,
   'i',
 );
 const REFERENCE_LABEL = new RegExp(
-  String.raw`(?:\b(?:${REFERENCE_WORDS})(?:[ ._-]{0,2}(?:${NUMBER_WORDS})){0,3}[ .:=#"]{0,4}|#)$`,
+  String.raw`(?:\b(?:${REFERENCE_WORDS})(?:[ ._-]{0,2}(?:${NUMBER_WORDS})){0,3}[ .:=#"-]{0,4}|#)$`,
   'i',
 );
 

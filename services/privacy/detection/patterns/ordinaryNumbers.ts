@@ -37,7 +37,7 @@ const NEVER_PHONE = compileAlternatives([
   // Jan 10-14, 2025
   String.raw`(?<=\b${MONTH_NAME}\.? )(?:${DAY}(?: ?- ?${DAY})?,? )?${YEAR}`,
   // 12/28 and 24.12.
-  String.raw`(?<!\d/)${DAY}/(?:${YEAR}|\d\d?)(?!/\d)`,
+  String.raw`(?<!\d[./])${DAY}/(?:${YEAR}|\d\d?)(?!/\d)`,
   String.raw`(?<!\d\.)${DAY}\.${DAY}\.`,
   // 2009-2025
   String.raw`(?<!\d[ -])${YEAR} ?[-/] ?${YEAR}`,
@@ -53,6 +53,9 @@ const NEVER_PHONE = compileAlternatives([
 const PHONE_ONLY_WITH_LABEL = compileAlternatives([
   // 192.168.10.24:8080
   String.raw`(?<!\d\.)${OCTET}(?:\.${OCTET}){3}(?!\.\d)(?:[:/]\d{1,5})?`,
+  // A MAC address, and a ZIP+4 code after its state.
+  String.raw`\d\d(?:-\d\d){5}`,
+  String.raw`(?<=, [a-z]{2} )\d{5}-\d{4}`,
   // 1,482,309.50
   String.raw`(?<!\d[.,'])[1-9]\d{0,2}(?:(?:,\d\d){0,3}(?:[,']\d{3}){1,6}(?:\.\d+)?|(?:\.\d{3}){1,6}(?:,\d+)?)(?!\.\d)`,
   // 5.12.3 (4821): dotted parts, one of which is a single digit.
@@ -63,7 +66,7 @@ const PHONE_ONLY_WITH_LABEL = compileAlternatives([
   // 0900-1700
   String.raw`(?<!\d[ -])[01]\d[03]0 ?- ?[012]\d[03]0`,
   // INV-2024-00123, /orders/12345678 and 5550132ec7
-  String.raw`(?<=[a-z_][-/]?)\d[\w-]*`,
+  String.raw`(?<=[a-z_][-/]?|\d\+)\d[\w-]*`,
   String.raw`(?<!\d-)\d+(?!x\d{1,3}\b|ext)[a-z_]\w*`,
 ]);
 

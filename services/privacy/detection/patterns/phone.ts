@@ -31,12 +31,14 @@ const WIDE_SEPARATOR = /[\n/,]| {2}| [·-] |\. /;
 const PHONE_START = /^(?:\(?\+|\(\d{2,5}\)|0\d{0,4}\D)/;
 /** Layouts that make one number of short pieces: dictation, 3-3-4, and a single line wrap. */
 const JOINED_LAYOUT =
-  /^(?:\d(?:[ ,.-]+\d)+|(?:1\D+)?\d{3}\D+\d{3}\D+\d{4}|[\d -]+-\n[\d -]+|\d+(?:[ -]\d+)+\n[\d -]{2,}|\d{2,}\n\d+(?:[ -]\d+)+)$/;
+  /^(?:\d(?:[ ,.-]+\d)+|(?:1\D+)?\d{3}[ ,./-]+\d{3}[ ,./-]+\d{4}|[\d -]+-\n[\d -]+|\d+(?:[ -]\d+)+\n[\d -]{2,}|\d{2,}\n\d+(?:[ -]\d+)+)$/;
 const COMPACT_DATE =
   /^(?:19|20)\d\d(?:0[1-9]|1[0-2])(?:[0-2]\d|3[01])(?:[ -]?\d{4}(?:\d\d)?)?$/;
 const ROUND_QUANTITY =
-  /^(?:[1-9](?: \d{3}){2}|[1-9]\d{0,2}(?: \d{3})+ 000|[1-9]\d{0,2}0{5,})$/;
+  /^(?:[1-9]\d?(?: \d{3}){2}|[1-9]\d{0,2}(?: \d{3})+ 000|[1-9]\d{0,2}0{5,})$/;
 const ROUND_RANGE = /^[1-9]\d+[05][01]-[1-9]\d+[05]0$/;
+const YEAR_LIST = /^(?:(?:19|20)\d\d ?)+$/;
+const SCORE_LIST = /^\d\d?-\d\d?(?:,? \d\d?-\d\d?)+$/;
 const KEYBOARD_ROW = '01234567890';
 
 /** Joins the pieces between wide separators while one of them is too short to be a number. */
@@ -115,7 +117,7 @@ function isPhone(
   if (hasPhoneLabel(text, range.start)) {
     return true;
   }
-  if (isProgression(groups) || KEYBOARD_ROW.includes(joinDigits(groups))) {
+  if (isProgression(groups)) {
     return false;
   }
   return (
@@ -123,8 +125,9 @@ function isPhone(
     !(
       hasReferenceLabel(text, range.start) ||
       isNumberList(value) ||
-      [COMPACT_DATE, ROUND_QUANTITY, ROUND_RANGE].some(pattern =>
-        pattern.test(value),
+      KEYBOARD_ROW.includes(joinDigits(groups)) ||
+      [COMPACT_DATE, ROUND_QUANTITY, ROUND_RANGE, YEAR_LIST, SCORE_LIST].some(
+        pattern => pattern.test(value),
       )
     )
   );

@@ -13,6 +13,9 @@ const MIN_TOKEN_LENGTH = 24;
 /** Separates a piece of a token that OCR split from a model name such as A52s. */
 const MIN_FRAGMENT_LENGTH = 6;
 
+/** Changes of character class that separate random characters from a name such as iPhone15. */
+const MIN_RANDOM_CHANGE_COUNT = 3;
+
 /** Vowel share that separates the words of the six languages from most random letters. */
 const MIN_VOWEL_SHARE = 0.24;
 
@@ -65,11 +68,22 @@ function countClassChanges(text: string): number {
   return text.match(CLASS_CHANGE)?.length ?? 0;
 }
 
-function isRandomFragment({text}: TextSpan): boolean {
-  return text.length >= MIN_FRAGMENT_LENGTH && countClassChanges(text) >= 3;
+function isMixedFragment({text}: TextSpan): boolean {
+  return (
+    text.length >= MIN_FRAGMENT_LENGTH &&
+    countClassChanges(text) > 0 &&
+    !isOrdinaryWord(text)
+  );
 }
 
-/** Returns true when a line wrap, an OCR space or the dot of a JWT splits one token into both. */
+function isRandomFragment(fragment: TextSpan): boolean {
+  return (
+    isMixedFragment(fragment) &&
+    countClassChanges(fragment.text) >= MIN_RANDOM_CHANGE_COUNT
+  );
+}
+
+/** Returns true when a line wrap, an OCR space, or JWT or base64 punctuation splits one token into both. */
 function continuesToken(
   text: string,
   previous: TextSpan,
@@ -80,7 +94,12 @@ function continuesToken(
     Math.min(previous.text.length, next.text.length) >= MIN_TOKEN_LENGTH;
   switch (separator) {
     case '.':
-      return isRandomFragment(previous) && isRandomFragment(next);
+    case '/':
+    case '+':
+      return (
+        [previous, next].some(isRandomFragment) &&
+        [previous, next].every(isMixedFragment)
+      );
     case ' ':
       return (
         !areBothComplete &&
