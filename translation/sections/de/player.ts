@@ -1,1 +1,29 @@
-export default {};
+export default {
+  play: 'Abspielen',
+  pause: 'Pause',
+  position: 'Wiedergabeposition',
+  previousFrame: 'Vorheriges Bild',
+  nextFrame: 'Nächstes Bild',
+  enterFullScreen: 'Vollbild',
+  exitFullScreen: 'Vollbild beenden',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
+  loadingVideo: 'Video wird geladen',
+  reloadVideo: 'Video neu laden',
+  videoUnavailable: 'Das Video ist nicht verfügbar',
+  useCurrentTime: 'Aktuelle Zeit',
+  edges: {
+    startMs: 'Anfang',
+    endMs: 'Ende',
+  },
+  rectActions: {
+    moveUp: 'Nach oben verschieben',
+    moveDown: 'Nach unten verschieben',
+    moveLeft: 'Nach links verschieben',
+    moveRight: 'Nach rechts verschieben',
+    increaseWidth: 'Breiter machen',
+    decreaseWidth: 'Schmaler machen',
+    increaseHeight: 'Höher machen',
+    decreaseHeight: 'Niedriger machen',
+  },
+};

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  play: 'Play',
+  pause: 'Pause',
+  position: 'Playback position',
+  previousFrame: 'Previous frame',
+  nextFrame: 'Next frame',
+  enterFullScreen: 'Full screen',
+  exitFullScreen: 'Exit full screen',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  loadingVideo: 'Loading video',
+  reloadVideo: 'Reload video',
+  videoUnavailable: 'The video isn’t available',
+  useCurrentTime: 'Use current time',
+  edges: {
+    startMs: 'Start',
+    endMs: 'End',
+  },
+  rectActions: {
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moveLeft: 'Move left',
+    moveRight: 'Move right',
+    increaseWidth: 'Make wider',
+    decreaseWidth: 'Make narrower',
+    increaseHeight: 'Make taller',
+    decreaseHeight: 'Make shorter',
+  },
+};

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  play: 'Reproducir',
+  pause: 'Pausar',
+  position: 'Posición de reproducción',
+  previousFrame: 'Fotograma anterior',
+  nextFrame: 'Fotograma siguiente',
+  enterFullScreen: 'Pantalla completa',
+  exitFullScreen: 'Salir de pantalla completa',
+  zoomIn: 'Ampliar',
+  zoomOut: 'Reducir',
+  loadingVideo: 'Cargando el vídeo',
+  reloadVideo: 'Volver a cargar',
+  videoUnavailable: 'El vídeo no está disponible',
+  useCurrentTime: 'Tiempo actual',
+  edges: {
+    startMs: 'Inicio',
+    endMs: 'Fin',
+  },
+  rectActions: {
+    moveUp: 'Mover hacia arriba',
+    moveDown: 'Mover hacia abajo',
+    moveLeft: 'Mover a la izquierda',
+    moveRight: 'Mover a la derecha',
+    increaseWidth: 'Ensanchar',
+    decreaseWidth: 'Estrechar',
+    increaseHeight: 'Aumentar la altura',
+    decreaseHeight: 'Reducir la altura',
+  },
+};

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  play: 'Lire',
+  pause: 'Pause',
+  position: 'Position de lecture',
+  previousFrame: 'Image précédente',
+  nextFrame: 'Image suivante',
+  enterFullScreen: 'Plein écran',
+  exitFullScreen: 'Quitter le plein écran',
+  zoomIn: 'Zoom avant',
+  zoomOut: 'Zoom arrière',
+  loadingVideo: 'Chargement de la vidéo',
+  reloadVideo: 'Recharger la vidéo',
+  videoUnavailable: 'La vidéo n’est pas disponible',
+  useCurrentTime: 'Position actuelle',
+  edges: {
+    startMs: 'Début',
+    endMs: 'Fin',
+  },
+  rectActions: {
+    moveUp: 'Déplacer vers le haut',
+    moveDown: 'Déplacer vers le bas',
+    moveLeft: 'Déplacer vers la gauche',
+    moveRight: 'Déplacer vers la droite',
+    increaseWidth: 'Élargir',
+    decreaseWidth: 'Rétrécir',
+    increaseHeight: 'Augmenter la hauteur',
+    decreaseHeight: 'Réduire la hauteur',
+  },
+};

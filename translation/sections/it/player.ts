@@ -1,1 +1,29 @@
-export default {};
+export default {
+  play: 'Riproduci',
+  pause: 'Pausa',
+  position: 'Posizione di riproduzione',
+  previousFrame: 'Fotogramma precedente',
+  nextFrame: 'Fotogramma successivo',
+  enterFullScreen: 'Schermo intero',
+  exitFullScreen: 'Esci da schermo intero',
+  zoomIn: 'Ingrandisci',
+  zoomOut: 'Riduci',
+  loadingVideo: 'Caricamento del video',
+  reloadVideo: 'Ricarica il video',
+  videoUnavailable: 'Il video non è disponibile',
+  useCurrentTime: 'Tempo attuale',
+  edges: {
+    startMs: 'Inizio',
+    endMs: 'Fine',
+  },
+  rectActions: {
+    moveUp: 'Sposta in alto',
+    moveDown: 'Sposta in basso',
+    moveLeft: 'Sposta a sinistra',
+    moveRight: 'Sposta a destra',
+    increaseWidth: 'Allarga',
+    decreaseWidth: 'Restringi',
+    increaseHeight: 'Aumenta l’altezza',
+    decreaseHeight: 'Riduci l’altezza',
+  },
+};

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  play: 'Afspelen',
+  pause: 'Pauzeren',
+  position: 'Afspeelpositie',
+  previousFrame: 'Vorig beeld',
+  nextFrame: 'Volgend beeld',
+  enterFullScreen: 'Volledig scherm',
+  exitFullScreen: 'Volledig scherm sluiten',
+  zoomIn: 'Inzoomen',
+  zoomOut: 'Uitzoomen',
+  loadingVideo: 'Video laden',
+  reloadVideo: 'Video opnieuw laden',
+  videoUnavailable: 'De video is niet beschikbaar',
+  useCurrentTime: 'Huidige tijd',
+  edges: {
+    startMs: 'Begin',
+    endMs: 'Einde',
+  },
+  rectActions: {
+    moveUp: 'Omhoog verplaatsen',
+    moveDown: 'Omlaag verplaatsen',
+    moveLeft: 'Naar links verplaatsen',
+    moveRight: 'Naar rechts verplaatsen',
+    increaseWidth: 'Breder maken',
+    decreaseWidth: 'Smaller maken',
+    increaseHeight: 'Hoger maken',
+    decreaseHeight: 'Lager maken',
+  },
+};

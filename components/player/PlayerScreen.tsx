@@ -1,0 +1,65 @@
+import type {ComponentProps, ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {PAGE_PADDING, radii} from '../../stylesheets';
+import {Screen, useIsShortWindow} from '../generic';
+import {playerColors} from './playerColors';
+import {usePanelLayout} from './usePanelLayout';
+
+type PlayerScreenProps = ComponentProps<typeof Screen> & {
+  banner?: ReactNode;
+  player: ReactNode;
+  /** The player's share of the height, 0–1, while it is above `children`. */
+  playerHeightRatio: number;
+};
+
+/** `Screen` already keeps its content clear of the safe areas. */
+const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
+
+/** A screen with a fixed player above or beside its content. Rotation remounts neither. */
+export function PlayerScreen({
+  banner,
+  player,
+  playerHeightRatio,
+  footer,
+  children,
+  ...screenProps
+}: PlayerScreenProps): ReactElement {
+  const {isBesidePlayer: isBeside, width} = usePanelLayout();
+  const margin = useIsShortWindow() ? 4 : PAGE_PADDING;
+
+  return (
+    <Screen {...screenProps} footer={!isBeside && footer}>
+      {banner}
+      <View style={[styles.split, isBeside && styles.row]}>
+        <View
+          style={[
+            styles.player,
+            isBeside
+              ? [
+                  styles.playerCard,
+                  {marginLeft: margin, marginVertical: margin},
+                ]
+              : {flex: playerHeightRatio},
+          ]}>
+          {player}
+        </View>
+        <View style={isBeside ? {width} : {flex: 1 - playerHeightRatio}}>
+          {children}
+          {isBeside && (
+            <SafeAreaInsetsContext value={NO_INSETS}>
+              {footer}
+            </SafeAreaInsetsContext>
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: {flex: 1},
+  row: {flexDirection: 'row'},
+  player: {overflow: 'hidden', backgroundColor: playerColors.background},
+  playerCard: {flex: 1, borderRadius: radii.card},
+});

@@ -1,0 +1,15 @@
+export * from './EditableRect';
+export * from './FrameControls';
+export * from './PlaybackBar';
+export * from './playerColors';
+export * from './PlayerScreen';
+export * from './RangeFields';
+export type {RangeSelection} from './RangeSelector';
+export * from './RectDrawingLayer';
+export * from './StageRect';
+export * from './Timeline';
+export * from './useIsVideoMissing';
+export * from './usePanelLayout';
+export * from './usePlayback';
+export * from './useViewport';
+export * from './VideoStage';
