@@ -1,1 +1,86 @@
-export default {};
+export default {
+  title: 'Confidentialité',
+  accept: 'Accepter',
+  reject: 'Refuser',
+  acceptItem: 'Accepter {{name}}',
+  rejectItem: 'Refuser {{name}}',
+  acceptAll: 'Tout accepter',
+  allReviewed: 'Tout est vérifié',
+  addRegion: 'Ajouter une zone',
+  regionTitle: 'Zone {{number}}',
+  regionDeleted: 'Zone supprimée',
+  appearanceCount_one: '{{count}} apparition',
+  appearanceCount_other: '{{count}} apparitions',
+  appearanceTitle: 'Apparition {{number}}',
+  appearancePosition: 'apparition {{number}} sur {{total}}',
+  followsText: 'suit le texte',
+  selectedMask: 'Masque sélectionné',
+  startHandle: 'Début du masque',
+  endHandle: 'Fin du masque',
+  backToList: 'Tous les masques',
+  style: 'Style du masque',
+  styleChanged: 'Modifié pour cette apparition',
+  applyToAll: 'Pour toutes',
+  nothingFound: 'Aucun texte sensible trouvé',
+  checkManually:
+    'Regardez la vidéo et ajoutez une zone sur tout élément privé\u00a0: noms, adresses ou photos.',
+  styles: {
+    blur: 'Flou',
+    solid: 'Opaque',
+  },
+  states: {
+    accepted: 'Masqué',
+    rejected: 'Visible',
+    mixed: 'En partie',
+  },
+  patterns: {
+    email: 'E-mail',
+    phone: 'Téléphone',
+    cardNumber: 'Carte',
+    iban: 'IBAN',
+    token: 'Jeton',
+    customText: 'Votre mot',
+    manual: 'Manuel',
+  },
+  drawing: {
+    instruction: 'Faites glisser sur la zone à masquer.',
+    addCentered: 'Placer au centre',
+  },
+  follow: {
+    title: 'Suivre le contenu',
+    on: 'se déplace avec lui',
+    off: 'reste fixe',
+    progress: 'suivi, {{percent}}\u00a0%',
+  },
+  terms: {
+    open: 'Rechercher et masquer du texte',
+    title: 'Masquer un nom ou un mot',
+    description: 'Partout où il apparaît',
+    explanation:
+      'Il est masqué dans la vidéo et le texte exporté, sans tenir compte des majuscules ni des accents.',
+    label: 'Nom ou mot',
+    submit: 'Rechercher et masquer',
+    invalid: 'Saisissez un mot ou un nombre de {{limit}} caractères au plus.',
+    searching: 'Recherche en cours',
+    found_one: '«\u00a0{{term}}\u00a0» a été trouvé une fois et masqué.',
+    found_other:
+      '«\u00a0{{term}}\u00a0» a été trouvé {{count}} fois et masqué.',
+    noMatchTitle: '«\u00a0{{term}}\u00a0» est introuvable à l’écran',
+    noMatchMessage:
+      'Il est tout de même retiré du texte exporté. Si vous le voyez dans la vidéo, ajoutez une zone dessus.',
+    textOnly: 'Introuvable à l’écran',
+    remove: 'Ne plus masquer «\u00a0{{term}}\u00a0»',
+    removed: '«\u00a0{{term}}\u00a0» n’est plus masqué',
+  },
+  notReady: {
+    title: 'Recherche de données privées',
+    message:
+      'Les suggestions apparaîtront ici une fois l’enregistrement traité.',
+    failedTitle: 'Cet enregistrement n’a pas été analysé',
+    back: 'Retour au projet',
+  },
+  corruptMasks: {
+    title_one: '{{count}} masque est illisible et ne sera pas appliqué',
+    title_other: '{{count}} masques sont illisibles et ne seront pas appliqués',
+  },
+};

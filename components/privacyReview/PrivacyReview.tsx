@@ -1,0 +1,154 @@
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import TextSearch from 'lucide-react-native/icons/text-search';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Project, Rect} from '../../models';
+import {
+  EmptyState,
+  HeaderButton,
+  NoticeStrip,
+  useAction,
+  useIsLargeText,
+  useMasks,
+  useServices,
+} from '../generic';
+import {
+  PlayerScreen,
+  usePanelLayout,
+  usePlayback,
+  useViewport,
+} from '../player';
+import {MaskList} from './list/MaskList';
+import {MaskOptionsPanel} from './options/MaskOptionsPanel';
+import {DrawingBar, ReviewBar} from './ReviewBars';
+import {TermsSheet} from './terms/TermsSheet';
+import {useMaskActions} from './useMaskActions';
+import {useMaskSelection} from './useMaskSelection';
+import {ReviewPlayer} from './video/ReviewPlayer';
+
+/** On a regular phone, the rest of the height matches the options sheet. */
+const PLAYER_HEIGHT_RATIO = 0.61;
+
+/** Enlarged rows need more of the height. */
+const LARGE_TEXT_PLAYER_HEIGHT_RATIO = 0.5;
+
+export function PrivacyReview({project}: {project: Project}): ReactElement {
+  const {t} = useTranslation();
+  const {privacy} = useServices();
+  const {isBesidePlayer} = usePanelLayout();
+  const masks = useMasks(project.id);
+  const playback = usePlayback({durationMs: project.durationMs});
+  const viewport = useViewport(project);
+  const selection = useMaskSelection(masks, playback, viewport);
+  const actions = useMaskActions(project.id);
+  const [isDrawing, setIsDrawing] = useState(false);
+  const [areTermsOpen, setAreTermsOpen] = useState(false);
+  const playerHeightRatio = useIsLargeText()
+    ? LARGE_TEXT_PLAYER_HEIGHT_RATIO
+    : PLAYER_HEIGHT_RATIO;
+  const areOptionsOpen = selection.optionsMask !== undefined;
+
+  const [addRegion] = useAction((rect: Rect) => {
+    const mask = privacy.addManualRegion(
+      project.id,
+      playback.state.getState().timeMs,
+      rect,
+    );
+    setIsDrawing(false);
+    selection.openOptions(mask);
+  });
+
+  function startDrawing(): void {
+    playback.pausePlayback();
+    selection.clearSelection();
+    setIsDrawing(true);
+  }
+
+  function openTerms(): void {
+    playback.pausePlayback();
+    selection.closeOptions();
+    setAreTermsOpen(true);
+  }
+
+  return (
+    <PlayerScreen
+      title={t('privacyReview.title')}
+      headerRight={
+        !isDrawing && (
+          <HeaderButton
+            icon={TextSearch}
+            label={t('privacyReview.terms.open')}
+            onPress={openTerms}
+          />
+        )
+      }
+      banner={
+        isDrawing && !isBesidePlayer ? (
+          <NoticeStrip
+            tone="primary"
+            icon={SquareDashed}
+            message={t('privacyReview.drawing.instruction')}
+          />
+        ) : (
+          <NoticeStrip message={t('common.detectionWarning')} />
+        )
+      }
+      playerHeightRatio={isDrawing ? 1 : playerHeightRatio}
+      player={
+        <ReviewPlayer
+          project={project}
+          masks={masks}
+          playback={playback}
+          viewport={viewport}
+          selection={selection}
+          actions={actions}
+          onDraw={isDrawing ? addRegion : undefined}
+        />
+      }
+      footer={
+        isDrawing ? (
+          <DrawingBar
+            onAddRegion={addRegion}
+            onCancel={() => setIsDrawing(false)}
+          />
+        ) : (
+          <View aria-hidden={areOptionsOpen && !isBesidePlayer}>
+            <ReviewBar onAddRegion={startDrawing} />
+          </View>
+        )
+      }>
+      {isDrawing && isBesidePlayer && (
+        <EmptyState
+          icon={SquareDashed}
+          title={t('privacyReview.addRegion')}
+          message={t('privacyReview.drawing.instruction')}
+        />
+      )}
+      <View style={isDrawing ? styles.hidden : styles.panel}>
+        <View aria-hidden={areOptionsOpen} style={styles.panel}>
+          <MaskList
+            projectId={project.id}
+            masks={masks}
+            selection={selection}
+            actions={actions}
+            onOpenTerms={openTerms}
+          />
+        </View>
+        <MaskOptionsPanel
+          masks={masks}
+          playback={playback}
+          selection={selection}
+          actions={actions}
+        />
+      </View>
+      <TermsSheet
+        project={project}
+        isOpen={areTermsOpen}
+        onClose={() => setAreTermsOpen(false)}
+      />
+    </PlayerScreen>
+  );
+}
+
+const styles = StyleSheet.create({panel: {flex: 1}, hidden: {display: 'none'}});
