@@ -12,11 +12,12 @@ import {
 import {createColorVariables, SHARED_STYLES} from './sharedStyles';
 import {renderStepCard} from './stepCard';
 
+const CARD_SIZES = {imageScale: 0.8, instructionFontSizePx: 16};
+
 const GUIDE_STYLES = `${SHARED_STYLES}
 body { max-width: 800px; margin: 0 auto; padding: 56px 24px 40px; }
 .step { margin-top: 20px; padding: 19px; scroll-margin-top: 16px; }
 .step:target { border-color: var(--primary); }
-.single .screen { max-width: calc(440px * var(--aspect)); }
 .contents { margin-top: 16px; }
 .contents ol { columns: 2 280px; column-gap: 32px; }
 .contents li { break-inside: avoid; }
@@ -52,10 +53,13 @@ export function renderHtmlGuide(
     steps.length >= MIN_STEP_COUNT_FOR_CONTENTS
       ? renderContents(steps, language)
       : '';
+  const cards = steps.map(step =>
+    renderStepCard({step, ...CARD_SIZES}, language),
+  );
   const body = `${renderIntro(guide)}
 ${contents}
 <main>
-${steps.map(step => renderStepCard(step, language)).join('\n')}
+${cards.join('\n')}
 </main>
 <footer>${LOGO_SVG}${getTranslator(language)('documents.madeWith')}</footer>`;
   return renderDocument(guide, GUIDE_STYLES, body);

@@ -6,7 +6,7 @@ import type {GuideContent, GuideStep} from '../content/guideContent';
 // Markup that the HTML guide and the PDF manual have in common.
 
 /** From this many steps, a guide is too long to survey by scrolling. */
-export const MIN_STEP_COUNT_FOR_CONTENTS = 8;
+export const MIN_STEP_COUNT_FOR_CONTENTS = 10;
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";

@@ -22,6 +22,8 @@ export const METRICS = {
   contentsRowHeight: 28,
 };
 
+const CARD_PADDING_PX = METRICS.cardInset - 1;
+
 const HEADING_PADDING_PX =
   (METRICS.numberBoxSize - METRICS.stepTitleLineHeight) / 2;
 
@@ -70,9 +72,7 @@ h1 { font-size: ${METRICS.titleFontSize}px; line-height: ${
 .contents span { flex: 1; min-width: 0; }
 .step { display: grid; grid-template: "text text" auto "zoom screen" 1fr / var(--columns); column-gap: ${
   METRICS.cardGap
-}px; align-items: start; padding: ${
-  METRICS.cardInset - 1
-}px; border: 1px solid var(--outline); border-radius: ${
+}px; align-items: start; padding: ${CARD_PADDING_PX}px; border: 1px solid var(--outline); border-radius: ${
   radii.card
 }px; background: var(--surface); break-inside: avoid; }
 .step.tall { grid-template-areas: "text screen" "zoom screen"; }
@@ -96,13 +96,13 @@ h1 { font-size: ${METRICS.titleFontSize}px; line-height: ${
 .instruction { margin-top: ${METRICS.instructionMargin}px; line-height: ${
   METRICS.instructionLineHeightFactor
 }; white-space: pre-line; unicode-bidi: plaintext; }
-.step img { display: block; width: 100%; height: auto; margin: ${
+.step img { display: block; width: 100%; height: auto; }
+.zoom, .screen { margin-top: ${
   METRICS.imageMargin
-}px auto 0; border: 1px solid var(--outline); border-radius: ${
-  radii.control
-}px; }
-.zoom { grid-area: zoom; }
+}px; border: 1px solid var(--outline); border-radius: ${radii.control}px; }
+.zoom { grid-area: zoom; width: 100%; overflow: hidden; }
 .screen { grid-area: screen; }
+.single .screen { max-width: var(--screenWidth); margin-inline: auto; }
 .tall .screen { margin-top: 0; }
 footer { display: flex; align-items: center; gap: 8px; color: var(--secondaryText); font-size: 12px; }
 footer svg { flex: none; color: var(--primary); }`;

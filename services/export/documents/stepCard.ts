@@ -1,79 +1,89 @@
 import {escape as escapeHtml} from 'es-toolkit';
 import type {LanguageTag} from '../../../models';
 import {formatDuration} from '../../../translation/formatters';
-import type {IllustratedStep} from '../images/renderStepImages';
-import {getAspectRatio, isTall} from '../screenShape';
+import type {
+  EmbeddedImage,
+  IllustratedStep,
+  ZoomImage,
+} from '../images/renderStepImages';
+import {
+  getCardLayout,
+  getScreenColumnShare,
+  getSingleImageWidthPx,
+  getZoomWindow,
+} from './cardGeometry';
 import {renderAltText} from './markup';
 
-/**
- * `tall`: the text above the close-up, and the whole screen beside both.
- * `wide`: the text above both images. `single`: the text above the whole screen.
- */
-export type CardLayout = 'tall' | 'wide' | 'single';
+export type StepCard = {
+  step: IllustratedStep;
+  imageScale: number;
+  instructionFontSizePx: number;
+};
 
-/** Width / height of the close-up together with a heading and one line of instruction. */
-const TEXT_AND_ZOOM_ASPECT = 1.39;
+function formatPercentage(share: number): string {
+  return (100 * share).toFixed(2);
+}
 
-export function getCardLayout({screen, zoom}: IllustratedStep): CardLayout {
+function getLayoutVariables({
+  step: {screen, zoom},
+  imageScale,
+}: StepCard): string {
   if (!zoom) {
-    return 'single';
+    return `--screenWidth: ${getSingleImageWidthPx(screen, imageScale)}px`;
   }
-  return isTall(screen) ? 'tall' : 'wide';
-}
-
-/** Returns the whole screen's share of the two columns, at which they are about equally high. */
-export function getScreenColumnShare({screen, zoom}: IllustratedStep): number {
-  const otherAspect =
-    zoom && !isTall(screen) ? getAspectRatio(zoom) : TEXT_AND_ZOOM_ASPECT;
-  return getAspectRatio(screen) / (getAspectRatio(screen) + otherAspect);
-}
-
-function getLayoutVariables(step: IllustratedStep): string {
-  if (!step.zoom) {
-    return `--aspect: ${getAspectRatio(step.screen).toFixed(4)};`;
-  }
-  const screenShare = getScreenColumnShare(step);
-  const columns = [1 - screenShare, screenShare].map(
-    share => `minmax(0, ${(100 * share).toFixed(2)}fr)`,
+  const screenShare = getScreenColumnShare(
+    screen,
+    getZoomWindow(zoom, imageScale),
   );
-  return `--columns: ${columns.join(' ')};`;
+  const columns = [1 - screenShare, screenShare].map(
+    share => `minmax(0, ${formatPercentage(share)}fr)`,
+  );
+  return `--columns: ${columns.join(' ')}`;
 }
 
-function renderImage(
-  role: 'zoom' | 'screen',
-  step: IllustratedStep,
-  language: LanguageTag,
+function renderImageAttributes(
+  {width, height, dataUri}: EmbeddedImage,
+  altText: string,
 ): string {
-  const image = step[role];
-  const altText = renderAltText(role, step, language);
-  return image
-    ? `<img class="${role}" alt="${altText}" width="${image.width}" height="${image.height}" src="${image.dataUri}">`
-    : '';
+  return `alt="${altText}" width="${width}" height="${height}" src="${dataUri}"`;
 }
 
-export function renderStepCard(
-  step: IllustratedStep,
-  language: LanguageTag,
-  instructionFontSizePx?: number,
+/** Clips with a container: with `object-fit`, a PDF holds a recompressed copy instead of the JPEG. */
+function renderZoom(
+  zoom: ZoomImage,
+  imageScale: number,
+  altText: string,
 ): string {
-  const layout = getCardLayout(step);
-  const fontSize = instructionFontSizePx
-    ? ` style="font-size: ${instructionFontSizePx}px"`
-    : '';
+  const {top, width, height} = getZoomWindow(zoom, imageScale);
+  const offset = formatPercentage(top / width);
+  const attributes = renderImageAttributes(zoom, altText);
+  return `<div class="zoom" style="aspect-ratio: ${width} / ${height}"><img style="margin-top: -${offset}%" ${attributes}></div>`;
+}
+
+function renderText({step, instructionFontSizePx}: StepCard): string {
   const title = escapeHtml(step.title);
   const instruction = escapeHtml(step.instruction);
   const time = formatDuration(step.atMs);
-  const variables = getLayoutVariables(step);
-  return `<section class="step ${layout}" id="step-${
-    step.number
-  }" style="${variables}">
-<div class="text">
-<div class="heading"><span class="number">${
-    step.number
-  }</span> <h2 dir="auto">${title}</h2> <span class="time">${time}</span></div>
-${instruction && `<p class="instruction"${fontSize}>${instruction}</p>`}
-</div>
-${renderImage('zoom', step, language)}
-${renderImage('screen', step, language)}
+  const heading = `<div class="heading"><span class="number">${step.number}</span> <h2 dir="auto">${title}</h2> <span class="time">${time}</span></div>`;
+  const paragraph = `<p class="instruction" style="font-size: ${instructionFontSizePx}px">${instruction}</p>`;
+  return `<div class="text">${heading}${instruction && paragraph}</div>`;
+}
+
+export function renderStepCard(card: StepCard, language: LanguageTag): string {
+  const {step, imageScale} = card;
+  const layout = getCardLayout(step);
+  const variables = getLayoutVariables(card);
+  const zoom = step.zoom
+    ? renderZoom(step.zoom, imageScale, renderAltText('zoom', step, language))
+    : '';
+  const screenAttributes = renderImageAttributes(
+    step.screen,
+    renderAltText('screen', step, language),
+  );
+  const text = renderText(card);
+  return `<section class="step ${layout}" id="step-${step.number}" style="${variables}">
+${text}
+${zoom}
+<img class="screen" ${screenAttributes}>
 </section>`;
 }

@@ -1,4 +1,4 @@
-import type {Size} from '../../../models';
+import type {Rect, Size} from '../../../models';
 import type {ProgressListener} from '../../interfaces';
 import type {ProjectJob} from '../../jobs/projectJob';
 import type {ExportSource} from '../content/exportSource';
@@ -12,9 +12,12 @@ import {
 
 export type EmbeddedImage = Size & {dataUri: string};
 
+/** `controlRect` is normalized to the image. */
+export type ZoomImage = EmbeddedImage & {controlRect: Rect};
+
 export type IllustratedStep = GuideStep & {
   screen: EmbeddedImage;
-  zoom?: EmbeddedImage;
+  zoom?: ZoomImage;
 };
 
 export type Screenshot = Size & {
@@ -61,7 +64,10 @@ export function illustrateSteps(
       return {
         ...step,
         screen: await renderEmbeddedImage(screen),
-        zoom: zoom && (await renderEmbeddedImage(zoom)),
+        zoom: zoom && {
+          ...(await renderEmbeddedImage(zoom.plan)),
+          controlRect: zoom.controlRect,
+        },
       };
     });
   });

@@ -7,7 +7,7 @@ import {
   type StillImagePlan,
 } from '../../../models';
 import {lightColors} from '../../../stylesheets/tokens';
-import {expandRect, intersectRects} from '../../video/rects';
+import {expandRect, intersectRects, mapToRegion} from '../../video/rects';
 import {
   getRotationAt,
   invertRotation,
@@ -17,7 +17,7 @@ import {
 import {containsTime} from '../../video/timeRanges';
 import type {ExportSource} from '../content/exportSource';
 import type {GuideStep} from '../content/guideContent';
-import {isPhoneShaped, isTall} from '../screenShape';
+import {isTall} from '../screenShape';
 import {getZoomRect} from './zoomRect';
 
 export type ImagePlan = Omit<StillImagePlan, 'outputPath'>;
@@ -29,7 +29,7 @@ type ImageStyle = Pick<StillImagePlan, 'maxWidthPx' | 'format'> & {
 
 // Document images have about twice their displayed width, which keeps ten steps under 2 MB.
 const TALL_SCREEN_STYLES = {
-  zoom: {maxWidthPx: 960, format: 'jpeg', lineWidthShare: 0.009},
+  zoom: {maxWidthPx: 800, format: 'jpeg', lineWidthShare: 0.009},
   screenBesideZoom: {maxWidthPx: 360, format: 'jpeg', lineWidthShare: 0.012},
   screenAlone: {maxWidthPx: 480, format: 'jpeg', lineWidthShare: 0.012},
   screenshot: {maxWidthPx: 1440, format: 'png', lineWidthShare: 0.009},
@@ -45,7 +45,7 @@ const WIDE_SCREEN_STYLES: Record<ImageRole, ImageStyle> = {
 };
 
 /** The gap between a control and its highlight, as a share of the frame's short side. */
-const HIGHLIGHT_GAP_SHARES = {phone: 0.008, tablet: 0.004};
+const HIGHLIGHT_GAP_SHARE = 0.008;
 
 const CORNER_RADIUS_IN_LINE_WIDTHS = 2.5;
 const HIGHLIGHT_FILL_OPACITY = 0.12;
@@ -86,11 +86,12 @@ function createHighlight(
   const lineWidthPx = lineWidthShare * Math.min(maxWidthPx, cropWidthPx);
   const expandByPixels = (rect: Rect, marginPx: number): Rect =>
     expandRect(rect, marginPx / width, marginPx / height);
-  const gapShare =
-    HIGHLIGHT_GAP_SHARES[isPhoneShaped(frameSize) ? 'phone' : 'tablet'];
   return {
     rect: intersectRects(
-      expandByPixels(controlRect, gapShare * Math.min(width, height)),
+      expandByPixels(
+        controlRect,
+        HIGHLIGHT_GAP_SHARE * Math.min(width, height),
+      ),
       expandByPixels(FULL_FRAME_RECT, -lineWidthShare * cropWidthPx),
     ),
     color: lightColors.highlight,
@@ -135,16 +136,20 @@ export function planScreenshot(
   return planImage(source, step, 'screenshot');
 }
 
+/** `zoom.controlRect` is normalized to the close-up. */
 export function planDocumentImages(
   source: ExportSource,
   step: GuideStep,
-): {screen: ImagePlan; zoom?: ImagePlan} {
+): {screen: ImagePlan; zoom?: {plan: ImagePlan; controlRect: Rect}} {
   const {size, controlRect} = getUprightFrame(source, step);
   const zoomRect = controlRect && getZoomRect(controlRect, size);
-  return zoomRect
+  return controlRect && zoomRect
     ? {
         screen: planImage(source, step, 'screenBesideZoom'),
-        zoom: planImage(source, step, 'zoom', zoomRect),
+        zoom: {
+          plan: planImage(source, step, 'zoom', zoomRect),
+          controlRect: mapToRegion(controlRect, zoomRect),
+        },
       }
     : {screen: planImage(source, step, 'screenAlone')};
 }

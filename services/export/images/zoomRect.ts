@@ -4,14 +4,14 @@ import {getArea, getCenter} from '../../video/rects';
 import {getAspectRatio, isPhoneShaped, isTall} from '../screenShape';
 
 /** Width / height of the close-up. Beside a wide screen it has less width to fill. */
-const TALL_SCREEN_ZOOM_ASPECT = 16 / 9;
+const TALL_SCREEN_ZOOM_ASPECT = 1.4;
 const WIDE_SCREEN_ZOOM_ASPECT = 4 / 3;
 
 /** The smallest share of the frame's width in a close-up. An upright phone keeps whole lines of text. */
 const MIN_WIDTH_SHARES = {uprightPhone: 1, uprightTablet: 0.6, wide: 0.42};
 
 /** The close-up is this much larger than the control, where the frame allows. */
-const CONTEXT_FACTOR = 1.2;
+const CONTEXT_FACTOR = 1.1;
 
 /** A close-up that covers more of the frame than this adds nothing to the whole screen. */
 const MAX_ZOOM_AREA = 0.7;

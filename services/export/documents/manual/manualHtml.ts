@@ -5,7 +5,6 @@ import type {IllustratedStep} from '../../images/renderStepImages';
 import {LOGO_SVG, renderContents, renderDocument, renderIntro} from '../markup';
 import {METRICS, SHARED_STYLES} from '../sharedStyles';
 import {renderStepCard} from '../stepCard';
-import {SINGLE_IMAGE_HEIGHT_PX} from './fitStep';
 import {CONTENTS_COLUMN_COUNT, paginateManual, type Block} from './paginate';
 import {
   FOOTER_HEIGHT_PX,
@@ -27,7 +26,6 @@ body { width: ${sheetWidthPx}px; }
 .page { position: relative; width: ${contentSize.width}px; height: ${pageHeightPx}px; margin: 0 auto; padding-top: ${PAGE_MARGIN_PX}px; overflow: hidden; page-break-inside: avoid; }
 .page + .page { page-break-before: always; }
 .page > * + * { margin-top: ${cardGap}px; }
-.single .screen { max-width: calc(${SINGLE_IMAGE_HEIGHT_PX}px * var(--aspect)); }
 .contents ol { display: grid; grid-auto-flow: column; grid-template: repeat(var(--rowCount), ${contentsRowHeight}px) / repeat(${CONTENTS_COLUMN_COUNT}, minmax(0, 1fr)); column-gap: 32px; }
 .contents a { padding-top: 4px; font-size: 13px; }
 .contents small { color: var(--secondaryText); font-size: inherit; }
@@ -40,7 +38,7 @@ footer small { flex: none; font-size: inherit; }`;
 function findPageNumber(pages: Block[][], stepNumber: number): number {
   const pageIndex = pages.findIndex(blocks =>
     blocks.some(
-      block => block.kind === 'step' && block.step.number === stepNumber,
+      block => block.kind === 'step' && block.card.step.number === stepNumber,
     ),
   );
   return pageIndex + 1;
@@ -66,11 +64,7 @@ function renderBlock(
       return `<div style="--rowCount: ${rowCount}">${contents}</div>`;
     }
     case 'step':
-      return renderStepCard(
-        block.step,
-        guide.language,
-        block.instructionFontSizePx,
-      );
+      return renderStepCard(block.card, guide.language);
   }
 }
 

@@ -42,7 +42,7 @@ export function getPageGeometry({widthPt, heightPt}: Paper): PageGeometry {
     sheetWidthPx,
     pageHeightPx,
     contentSize: {
-      // Both sizes use the text width of A4, so that two steps fit below the title on Letter too.
+      // Both sizes use the text width of A4, so that a card has the same layout on both.
       width: Math.floor(A4.widthPt * PIXELS_PER_POINT) - 2 * PAGE_MARGIN_PX,
       height: pageHeightPx - PAGE_MARGIN_PX - FOOTER_HEIGHT_PX,
     },
