@@ -1,6 +1,7 @@
 import type {Rect} from '../../models';
 import {
   REDRAWN_CELL,
+  REPLACED_CELL,
   toFrameRect,
   type CellBounds,
   type CellGrid,
@@ -11,7 +12,12 @@ const MAX_COLUMN_DISTANCE = 3;
 /** Separates a highlight from the isolated tinted cells that a keyframe leaves. */
 const MIN_TINTED_CELL_COUNT = 4;
 
-type CellCounts = {cellCount: number; redrawnCellCount: number};
+/** Each count includes the cells of the next. */
+type CellCounts = {
+  cellCount: number;
+  redrawnCellCount: number;
+  replacedCellCount: number;
+};
 
 type CellGroup = CellBounds & CellCounts;
 
@@ -28,13 +34,15 @@ function findRuns({cells, changedIndices, columnCount}: CellGrid): CellGroup[] {
     const rowEndIndex = (row + 1) * columnCount;
     let lastIndex = firstIndex;
     let redrawnCellCount = 0;
+    let replacedCellCount = 0;
     for (
       let index = firstIndex;
       index < rowEndIndex && index - lastIndex <= MAX_COLUMN_DISTANCE;
       index = changedIndices[++position] ?? rowEndIndex
     ) {
       lastIndex = index;
-      redrawnCellCount += cells[index] === REDRAWN_CELL ? 1 : 0;
+      redrawnCellCount += cells[index] >= REDRAWN_CELL ? 1 : 0;
+      replacedCellCount += cells[index] === REPLACED_CELL ? 1 : 0;
     }
     runs.push({
       left: firstIndex % columnCount,
@@ -42,6 +50,7 @@ function findRuns({cells, changedIndices, columnCount}: CellGrid): CellGroup[] {
       top: row,
       bottom: row,
       cellCount: position - startPosition,
+      replacedCellCount,
       redrawnCellCount,
     });
   }
@@ -54,6 +63,7 @@ function absorbGroup(target: CellGroup, source: CellGroup): void {
   target.top = Math.min(target.top, source.top);
   target.cellCount += source.cellCount;
   target.redrawnCellCount += source.redrawnCellCount;
+  target.replacedCellCount += source.replacedCellCount;
 }
 
 /** Groups adjacent changed cells, and drops the groups that are scattered noise. */
@@ -85,5 +95,6 @@ export function findChangedRegions(grid: CellGrid): ChangedRegion[] {
       rect: toFrameRect(group, grid),
       cellCount: group.cellCount,
       redrawnCellCount: group.redrawnCellCount,
+      replacedCellCount: group.replacedCellCount,
     }));
 }

@@ -3,6 +3,7 @@ import type {Frame} from '../interfaces';
 import {
   CELL_SIZE_PX,
   REDRAWN_CELL,
+  REPLACED_CELL,
   TINTED_CELL,
   type CellGrid,
 } from './cellGrid';
@@ -13,6 +14,9 @@ import {
 /** Differences of -8 to 7 may be encoder noise at an edge. */
 const NOISE_OFFSET = 0x08080808;
 const ABOVE_NOISE_BITS = ~0x0f0f0f0f;
+/** Differences of -16 to 15 may be noise too, but only in a keyframe at a low bit rate. */
+const KEYFRAME_OFFSET = 0x10101010;
+const ABOVE_KEYFRAME_BITS = ~0x1f1f1f1f;
 /** The sum of a cell's 16 differences. Separates a highlight from noise, whose mean is 0. */
 const MIN_TINT_SUM = 32;
 
@@ -80,7 +84,13 @@ export function computeDifference(previous: Frame, current: Frame): CellGrid {
           (delta3 + NOISE_OFFSET)) &
         ABOVE_NOISE_BITS
       ) {
-        cells[index + cellOffset] = REDRAWN_CELL;
+        const isReplaced =
+          ((delta0 + KEYFRAME_OFFSET) |
+            (delta1 + KEYFRAME_OFFSET) |
+            (delta2 + KEYFRAME_OFFSET) |
+            (delta3 + KEYFRAME_OFFSET)) &
+          ABOVE_KEYFRAME_BITS;
+        cells[index + cellOffset] = isReplaced ? REPLACED_CELL : REDRAWN_CELL;
         changedIndices.push(index + cellOffset);
         continue;
       }

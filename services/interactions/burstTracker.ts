@@ -1,6 +1,5 @@
 import type {Frame} from '../interfaces';
-import type {FilteredActivity} from './animationFilter';
-import {getChangedFraction, isCaret} from './frameActivity';
+import {getChangedFraction, isCaret, type FrameActivity} from './frameActivity';
 import {
   getSignature,
   getSignatureDistance,
@@ -9,6 +8,8 @@ import {
 
 /** Separates dropped frames inside an animation from its end. */
 const MAX_FRAME_GAP_MS = 110;
+/** Separates the last phase of an animation from the user's fastest reaction to it. */
+export const MAX_SETTLING_GAP_MS = 200;
 /** Bounds the memory of a burst that never ends, such as a full-screen video. */
 export const MAX_BURST_FRAME_COUNT = 150;
 /** Separates the settling of an animation from its main part, as a ratio of changed areas. */
@@ -18,11 +19,13 @@ const MIN_TRANSITION_FRACTION = 0.15;
 
 /** Consecutive frames with activity. */
 export type Burst = {
-  activities: FilteredActivity[];
+  activities: FrameActivity[];
   /** The stable frame before the burst. */
   frameBefore: Frame;
   firstFrame: Frame;
   lastFrame: Frame;
+  /** How long the screen was still before the burst. */
+  idleMs: number;
   /** The sum of the signature distances between consecutive frames. */
   pathDistance: number;
 };
@@ -32,17 +35,14 @@ export type BurstTracker = {
   addFrame(
     previousFrame: Frame,
     frame: Frame,
-    activity: FilteredActivity,
+    activity: FrameActivity,
   ): Burst | undefined;
   /** Returns the burst that is open at the end of the recording, if any. */
   endBurst(): Burst | undefined;
 };
 
 /** True when `next` starts a new transition while the previous one is settling. */
-function isRestart(
-  activities: FilteredActivity[],
-  next: FilteredActivity,
-): boolean {
+function isRestart(activities: FrameActivity[], next: FrameActivity): boolean {
   const nextFraction = getChangedFraction(next);
   if (nextFraction < MIN_TRANSITION_FRACTION) {
     return false;
@@ -85,6 +85,7 @@ export function createBurstTracker(): BurstTracker {
         frameBefore: previousFrame,
         firstFrame: frame,
         lastFrame: frame,
+        idleMs: frame.atMs - (endedBurst?.lastFrame.atMs ?? -Infinity),
         pathDistance: 0,
         signature: getSignature(previousFrame),
       };

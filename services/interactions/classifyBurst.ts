@@ -2,12 +2,11 @@ import {getArea, getCenter} from '../video/rects';
 import {CONFIDENCE, type Action} from './action';
 import type {BurstFeatures} from './describeBurst';
 import {getChangedArea, getChangedFraction} from './frameActivity';
-import type {Press} from './press';
+import {isControlSized, type Press} from './press';
+import {MAX_PANEL_ANIMATION_MS} from './translation';
 
 /** Separates a scroll from content that jumps, such as a chat that receives a message. */
 const MIN_SCROLL_MS = 100;
-/** Separates a scroll from the longest animation of a keyboard or a sheet. */
-const MAX_PANEL_ANIMATION_MS = 550;
 /** Of the height. Separates a pager, which leaves the top bar in place, from navigation. */
 const TOP_BAR_BOTTOM = 0.1;
 /** Separates a system gesture, which starts at the edge, from a tap near it. */
@@ -15,6 +14,8 @@ const MAX_EDGE_DISTANCE_PX = 4;
 /** Separate a switch, a checkbox or a chip from a glyph, and from a line of content. */
 const MIN_CONTROL_SIZE_PX = 6;
 const MAX_COMPACT_CONTROL_SIZE_PX = 40;
+/** Final over first width. Separates a ripple from content that fades in. */
+const MIN_RIPPLE_GROWTH = 1.3;
 /** Of the pressed area. Separates a highlight, which goes away, from content that appears. */
 const MAX_LASTING_RATIO = 0.5;
 /** Of the viewport. Separates the sparsest change of screen from what a keyframe redraws. */
@@ -49,20 +50,17 @@ function isEdgeSwipe({contactRect}: Press, {viewport}: BurstFeatures): boolean {
   );
 }
 
-/** A press with no effect elsewhere is a tap when it animates a small control or fades again. */
+/** A press with no effect elsewhere is a tap when it animates a small control, ripples, or fades again. */
 function isLocalTap(
-  {rect}: Press,
-  {frameCount, isFaint, netChange}: BurstFeatures,
+  {rect, contactRect}: Press,
+  {isFaint, netChange}: BurstFeatures,
 ): boolean {
-  if (
-    frameCount === 1 ||
-    isFaint ||
-    Math.min(rect.w, rect.h) < MIN_CONTROL_SIZE_PX
-  ) {
+  if (isFaint || Math.min(rect.w, rect.h) < MIN_CONTROL_SIZE_PX) {
     return false;
   }
   return (
     Math.max(rect.w, rect.h) <= MAX_COMPACT_CONTROL_SIZE_PX ||
+    rect.w >= MIN_RIPPLE_GROWTH * contactRect.w ||
     getChangedArea(netChange.patches) <= MAX_LASTING_RATIO * getArea(rect)
   );
 }
@@ -79,6 +77,7 @@ function isDismissal({
 function isTransition({
   netChange,
   viewport,
+  bounds,
   translation,
   isFaint,
 }: BurstFeatures): boolean {
@@ -87,6 +86,7 @@ function isTransition({
   return (
     !isJump &&
     !isFaint &&
+    !isControlSized(bounds, viewport) &&
     getChangedFraction({patches: netChange.patches, viewport}) >=
       MIN_TRANSITION_FRACTION
   );
@@ -100,6 +100,7 @@ export function classifyBurst(features: BurstFeatures): Action | undefined {
     endMs,
     bounds,
     press,
+    focusedField,
     origin,
     translation,
     isReturn,
@@ -111,10 +112,21 @@ export function classifyBurst(features: BurstFeatures): Action | undefined {
     point: getCenter(bounds),
     confidence: CONFIDENCE.observed,
   };
+
+  // A new screen, which changes the top bar, may focus a field by itself.
+  if (focusedField && bounds.y >= TOP_BAR_BOTTOM * viewport.height) {
+    return {
+      ...common,
+      kind: 'tap',
+      point: getCenter(focusedField),
+      targetRect: focusedField,
+    };
+  }
   if (translation && isScroll(features)) {
     return {
       ...common,
       kind: 'scroll',
+      startMs: translation.startMs,
       offset: {x: translation.dx, y: translation.dy},
     };
   }

@@ -1,16 +1,19 @@
 import type {Rect} from '../../models';
 import {expandRect, getArea, intersectRects, unionRects} from '../video/rects';
 import type {Action} from './action';
+import {MAX_SETTLING_GAP_MS} from './burstTracker';
 import type {BurstFeatures} from './describeBurst';
 
 /** Separates consecutive flicks from scrolls with a pause for reading between them. */
 const MAX_FLICK_GAP_MS = 1000;
-/** Separates the last phase of an animation from the user's fastest reaction to it. */
-const MAX_SETTLING_GAP_MS = 200;
+/** Of the viewport. Separates the last phase of an animation from the transition of a new tap. */
+const MAX_SETTLING_FRACTION = 0.14;
 /** Separates a redraw or a keyboard that follows a transition from a tap without a visible press. */
 const MAX_REDRAW_GAP_MS = 500;
-/** Separates content that an action loads from the next action. */
-const MAX_LOADING_GAP_MS = 1500;
+/** Separates a slow response to a press from the next action. */
+const MAX_RESPONSE_GAP_MS = 1500;
+/** Separates content that an action loads into a blank area from the next action. */
+const MAX_LOADING_GAP_MS = 4000;
 /** Separates the next line of a field from the next field. */
 const MAX_LINE_GAP_PX = 6;
 
@@ -69,15 +72,25 @@ function getMaxEffectDelayMs(
   previous: Action,
   features: BurstFeatures,
 ): number {
-  const {press, hasMovement, netChange, endsAnimation, opensPanel} = features;
+  const {
+    press,
+    peakFraction,
+    hasMovement,
+    netChange,
+    endsAnimation,
+    opensPanel,
+  } = features;
   if (endsAnimation && !hasMovement) {
     return Infinity;
   }
   if (press) {
-    return press.isAlone ? MAX_SETTLING_GAP_MS : 0;
+    return peakFraction <= MAX_SETTLING_FRACTION ? MAX_SETTLING_GAP_MS : 0;
   }
-  if (previous.isAwaitingEffect || (netChange.isAdditive && !hasMovement)) {
+  if (netChange.isAdditive && !hasMovement) {
     return MAX_LOADING_GAP_MS;
+  }
+  if (previous.isAwaitingEffect) {
+    return MAX_RESPONSE_GAP_MS;
   }
   return !hasMovement || opensPanel ? MAX_REDRAW_GAP_MS : MAX_SETTLING_GAP_MS;
 }
@@ -102,7 +115,8 @@ export function mergeActions(
     return undefined;
   }
   // A text entry ends with its last key: its masks and its screenshot depend on that.
-  return previous.kind === 'textEntry'
+  return previous.kind === 'textEntry' &&
+    features.peakFraction > MAX_SETTLING_FRACTION
     ? previous
     : {
         ...previous,

@@ -3,20 +3,28 @@ import type {FrameChange} from '../frames/frameChange';
 import type {Frame} from '../interfaces';
 import {getRotationAt} from '../video/rotation';
 import type {Action} from './action';
-import {createAnimationFilter} from './animationFilter';
-import {createBurstTracker, type Burst} from './burstTracker';
+import {createAnimationTracker} from './animationTracker';
+import {
+  createBurstTracker,
+  MAX_SETTLING_GAP_MS,
+  type Burst,
+} from './burstTracker';
 import {createCaretTracker} from './caretTracker';
 import {classifyBurst} from './classifyBurst';
 import {describeBurst} from './describeBurst';
-import {getFrameActivity} from './frameActivity';
+import {getBounds, getFrameActivity} from './frameActivity';
 import {mergeActions, mergeTextEntries} from './groupActions';
 import {joinBursts} from './joinBursts';
+import {createKeyframeFilter} from './keyframeFilter';
 import {createScreenHistory} from './screenHistory';
 import {findTextEntry} from './typing';
-import {createViewport} from './viewport';
+import {containsRect, createViewport} from './viewport';
 
 /** A burst waits this long, because only the keys after it show that it was the first key. */
 const LOOKAHEAD_MS = 2500;
+
+/** Separates one change of a text from a run of keys. */
+const MAX_SINGLE_EDIT_MS = 400;
 
 export type InteractionDetector = {
   addFrame(
@@ -33,7 +41,8 @@ export function createInteractionDetector(
   orientationChanges: OrientationChange[],
   yieldIfDue: () => Promise<void>,
 ): InteractionDetector {
-  const filterAnimations = createAnimationFilter();
+  const filterKeyframe = createKeyframeFilter();
+  const animationTracker = createAnimationTracker();
   const burstTracker = createBurstTracker();
   const caretTracker = createCaretTracker();
   const recordTransition = createScreenHistory();
@@ -57,7 +66,14 @@ export function createInteractionDetector(
 
   function classifyPendingBurst(): void {
     const features =
-      pendingBurst && describeBurst(pendingBurst, recordTransition);
+      pendingBurst &&
+      describeBurst(pendingBurst, {
+        textLines: caretTracker.getTextLines(),
+        animatedRects: animationTracker.getAnimatedRects(
+          pendingBurst.firstFrame.atMs,
+        ),
+        recordTransition,
+      });
     const action = features && classifyBurst(features);
     if (features && action) {
       appendAction(action, previous =>
@@ -67,8 +83,23 @@ export function createInteractionDetector(
     pendingBurst = undefined;
   }
 
+  function isStartOfAnimation({activities, firstFrame}: Burst): boolean {
+    const bounds = getBounds(activities.flatMap(activity => activity.patches));
+    return animationTracker
+      .getAnimatedRects(firstFrame.atMs)
+      .some(rect => containsRect(rect, bounds));
+  }
+
   function consumeBurst(burst: Burst): void {
-    const textEntry = findTextEntry(burst, caretTracker.getTextLines());
+    const joinedBurst = pendingBurst && joinBursts(pendingBurst, burst);
+    // A tap such as Clear changes the text too.
+    const isEffectOfPress =
+      joinedBurst &&
+      burst.idleMs <= MAX_SETTLING_GAP_MS &&
+      burst.lastFrame.atMs - burst.firstFrame.atMs <= MAX_SINGLE_EDIT_MS;
+    const textEntry = isEffectOfPress
+      ? undefined
+      : findTextEntry(burst, caretTracker.getTextLines());
     if (textEntry) {
       classifyPendingBurst();
       appendAction(textEntry, previous =>
@@ -76,7 +107,9 @@ export function createInteractionDetector(
       );
       return;
     }
-    const joinedBurst = pendingBurst && joinBursts(pendingBurst, burst);
+    if (isStartOfAnimation(burst)) {
+      return;
+    }
     if (!joinedBurst) {
       classifyPendingBurst();
     }
@@ -106,11 +139,17 @@ export function createInteractionDetector(
         frame,
         getRotationAt(orientationChanges, frame.atMs),
       );
-      const activity = getFrameActivity(previousFrame, frame, change, viewport);
+      const activity = filterKeyframe(
+        getFrameActivity(previousFrame, frame, change, viewport),
+      );
       caretTracker.addActivity(activity);
       return consumeBurstsUntil(
         frame.atMs - LOOKAHEAD_MS,
-        burstTracker.addFrame(previousFrame, frame, filterAnimations(activity)),
+        burstTracker.addFrame(
+          previousFrame,
+          frame,
+          animationTracker.removeAnimations(activity),
+        ),
       );
     },
     async finishDetection() {

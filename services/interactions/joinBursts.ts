@@ -1,4 +1,8 @@
-import {MAX_BURST_FRAME_COUNT, type Burst} from './burstTracker';
+import {
+  MAX_BURST_FRAME_COUNT,
+  MAX_SETTLING_GAP_MS,
+  type Burst,
+} from './burstTracker';
 import {isOverlay} from './overlay';
 import {areAdjacent, findPress} from './press';
 
@@ -22,11 +26,10 @@ export function joinBursts(first: Burst, second: Burst): Burst | undefined {
     return undefined;
   }
   const nextPress = findPress(second.activities);
-  if (
-    nextPress &&
-    gapMs > MAX_EFFECT_DELAY_MS &&
-    !areAdjacent(press.rect, nextPress.rect)
-  ) {
+  const isHeld =
+    first.idleMs > MAX_SETTLING_GAP_MS &&
+    (!nextPress || areAdjacent(press.rect, nextPress.rect));
+  if (gapMs > MAX_EFFECT_DELAY_MS && !isHeld) {
     return undefined;
   }
   return {

@@ -2,7 +2,7 @@ import {CELL_SIZE_PX, type CellGrid} from '../frames/cellGrid';
 import {findChangedRegions} from '../frames/changedRegions';
 import {computeDifference} from '../frames/frameDifference';
 import type {Frame} from '../interfaces';
-import {findPatches, isCaret, type Patch} from './frameActivity';
+import {isCaret, isSignificant, toPatches, type Patch} from './frameActivity';
 import type {Viewport} from './viewport';
 
 const MAX_SAMPLED_CELL_COUNT = 300;
@@ -50,12 +50,12 @@ export function getNetChange(
 ): NetChange {
   const grid = computeDifference(before, after);
   return {
-    patches: findPatches(
+    patches: toPatches(
       before,
       after,
       findChangedRegions(grid),
       viewport,
-    ).filter(patch => !isCaret(patch)),
+    ).filter(patch => isSignificant(patch, viewport) && !isCaret(patch)),
     isAdditive:
       countDetailedCells(before, grid) <=
       MAX_REMOVED_DETAIL_RATIO * countDetailedCells(after, grid),

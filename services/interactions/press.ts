@@ -4,30 +4,33 @@ import {expandRect, getArea, intersectRects, unionRects} from '../video/rects';
 import {
   getBounds,
   getChangedArea,
+  isCaret,
   type FrameActivity,
   type Patch,
 } from './frameActivity';
-import type {Viewport} from './viewport';
+import {containsRect, type Viewport} from './viewport';
 
 /** Of the viewport. Separate a row, a button or a card from a part of a transition. */
 const MAX_CONTROL_AREA = 0.18;
 const MAX_CONTROL_HEIGHT = 0.3;
 /** Of a frame's change. Separates feedback at one position from a change all over the screen. */
 const MIN_PRESS_SHARE = 0.7;
-/** Separate thin lines that cross the screen from a highlight, and from sparse content. */
-const MIN_FILL_RATIO = 0.2;
-const MAX_HAIRLINE_WIDTH_PX = 6;
+/** Separates the caption of a pressed icon from an effect elsewhere. */
+const MAX_FEEDBACK_MARGIN_PX = 8;
 /** Separates the next ring of a ripple from another control. */
 const MAX_RIPPLE_GAP_PX = 4;
 /** Of the width. Separates a keyboard or a sheet from a control at the bottom edge. */
 const MIN_PANEL_WIDTH = 0.85;
 
-/** The feedback at the start of a burst. */
-export type Press = {
+type Highlight = {
   /** The first highlight, which is centred on the finger. */
   contactRect: Rect;
   /** The area that the highlight spread over. */
   rect: Rect;
+};
+
+/** The feedback at the start of a burst. */
+export type Press = Highlight & {
   /** True when the burst shows nothing but the press. */
   isAlone: boolean;
 };
@@ -53,19 +56,11 @@ export function areAdjacent(first: Rect, second: Rect): boolean {
   );
 }
 
-function isHairline({rect, areaPx}: Patch): boolean {
-  return (
-    areaPx < MIN_FILL_RATIO * getArea(rect) &&
-    areaPx <= MAX_HAIRLINE_WIDTH_PX * (rect.w + rect.h)
-  );
-}
-
-/** Returns the small highlight that precedes any larger change, and follows it while it spreads. */
-export function findPress(activities: FrameActivity[]): Press | undefined {
-  let press: Press | undefined;
+function followHighlight(activities: FrameActivity[]): Highlight | undefined {
+  let press: Highlight | undefined;
   for (const {patches: allPatches, viewport} of activities) {
     const patches = allPatches.filter(
-      patch => !isHairline(patch) && !isBottomPanel(patch, viewport),
+      patch => !isBottomPanel(patch, viewport) && !(press && isCaret(patch)),
     );
     const largestPatch = maxBy(patches, patch => patch.areaPx);
     if (!largestPatch) {
@@ -85,10 +80,26 @@ export function findPress(activities: FrameActivity[]): Press | undefined {
     if (!isControlSized(rect, viewport)) {
       return press;
     }
-    press = {contactRect: press?.contactRect ?? rect, rect, isAlone: false};
+    press = {contactRect: press?.contactRect ?? rect, rect};
   }
-  const hasPanel = activities.some(({patches, viewport}) =>
-    patches.some(patch => isBottomPanel(patch, viewport)),
+  return press;
+}
+
+/** Returns the small highlight that precedes any larger change, and follows it while it spreads. */
+export function findPress(activities: FrameActivity[]): Press | undefined {
+  const highlight = followHighlight(activities);
+  if (!highlight) {
+    return undefined;
+  }
+  const feedbackRect = expandRect(
+    highlight.rect,
+    MAX_FEEDBACK_MARGIN_PX,
+    MAX_FEEDBACK_MARGIN_PX,
   );
-  return press && {...press, isAlone: !hasPanel};
+  const isAlone = activities.every(({patches}) =>
+    patches.every(
+      patch => isCaret(patch) || containsRect(feedbackRect, patch.rect),
+    ),
+  );
+  return {...highlight, isAlone};
 }

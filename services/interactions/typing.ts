@@ -1,13 +1,14 @@
 import {maxBy} from 'es-toolkit';
 import type {Rect} from '../../models';
-import {getArea, getCenter, intersectRects} from '../video/rects';
+import {getCenter} from '../video/rects';
 import {CONFIDENCE, type Action} from './action';
+import {MAX_ANIMATION_GAP_MS} from './animationTracker';
 import type {Burst} from './burstTracker';
 import type {TextLine} from './caretTracker';
 import {findFieldBounds} from './fieldBounds';
 import {getChangedArea, getChangedFraction, isCaret} from './frameActivity';
 import {isBottomPanel} from './press';
-import type {Viewport} from './viewport';
+import {containsRect, type Viewport} from './viewport';
 
 /** Of the height. The highest and the lowest top edge of an on-screen keyboard. */
 const KEYBOARD_TOP_RANGE = {
@@ -16,6 +17,8 @@ const KEYBOARD_TOP_RANGE = {
 };
 /** Separates Shift or a key's release from a tap that has nothing to do with the text. */
 const MAX_EDIT_DISTANCE_MS = 1000;
+/** Separates the first key, whose character follows it, from the tap that opened the field. */
+const MAX_KEY_DELAY_MS = 200;
 /** Of the viewport. Separates keys and suggestions from a transition. */
 const MAX_KEY_FRACTION = 0.15;
 /** Separates typing on a hardware or hidden keyboard from a caret that was moved once. */
@@ -37,37 +40,52 @@ function isOnKeyboard(rect: Rect, line: TextLine, viewport: Viewport): boolean {
   );
 }
 
+function hasEdit(line: TextLine, firstMs: number, lastMs: number): boolean {
+  return line.editTimesMs.some(editMs => editMs >= firstMs && editMs <= lastMs);
+}
+
+function startsUnseenTyping(line: TextLine, atMs: number): boolean {
+  return (
+    hasEdit(line, atMs, atMs) &&
+    line.lastMs > atMs &&
+    line.blinkCount > 0 &&
+    line.advanceCount >= MIN_UNSEEN_KEY_COUNT
+  );
+}
+
+/** Fast typing resembles an animation, so its last characters may be missing from the burst. */
+function findLastEditMs(line: TextLine, burstEndMs: number): number {
+  return line.editTimesMs.reduce(
+    (lastMs, editMs) =>
+      editMs > lastMs && editMs - lastMs <= MAX_ANIMATION_GAP_MS
+        ? editMs
+        : lastMs,
+    burstEndMs,
+  );
+}
+
 function isTypedInto(
   {activities, firstFrame, lastFrame}: Burst,
   line: TextLine,
 ): boolean {
   const {viewport} = activities[0];
   const patches = activities[0].patches.filter(patch => !isCaret(patch));
-  const hasEditWithin = (marginMs: number): boolean =>
-    line.editTimesMs.some(
-      editMs =>
-        editMs >= firstFrame.atMs - marginMs &&
-        editMs <= lastFrame.atMs + marginMs,
-    );
+
   const transition = activities.find(
     activity => getChangedFraction(activity) > MAX_KEY_FRACTION,
   );
   // Search results may follow a character, but a transition without one is not typing.
   if (
+    line.startMs > lastFrame.atMs + MAX_KEY_DELAY_MS ||
     patches.some(patch => isBottomPanel(patch, viewport)) ||
-    (transition &&
-      !line.editTimesMs.some(
-        editMs => editMs >= firstFrame.atMs && editMs <= transition.atMs,
-      ))
+    (transition && !hasEdit(line, firstFrame.atMs, transition.atMs))
   ) {
     return false;
   }
   const keyPatches = patches.filter(({rect}) =>
     isOnKeyboard(rect, line, viewport),
   );
-  const linePatches = patches.filter(
-    ({rect}) => getArea(intersectRects(rect, line.rect)) === getArea(rect),
-  );
+  const linePatches = patches.filter(({rect}) => containsRect(line.rect, rect));
   if (
     2 * getChangedArea([...keyPatches, ...linePatches]) <
     getChangedArea(patches)
@@ -75,10 +93,12 @@ function isTypedInto(
     return false;
   }
   return keyPatches.length > 0
-    ? hasEditWithin(MAX_EDIT_DISTANCE_MS)
-    : hasEditWithin(0) &&
-        line.blinkCount > 0 &&
-        line.advanceCount >= MIN_UNSEEN_KEY_COUNT;
+    ? hasEdit(
+        line,
+        firstFrame.atMs - MAX_EDIT_DISTANCE_MS,
+        lastFrame.atMs + MAX_EDIT_DISTANCE_MS,
+      )
+    : startsUnseenTyping(line, firstFrame.atMs);
 }
 
 /** Covers every key, popup and suggestion that changed. Undefined when no key is visible. */
@@ -120,7 +140,7 @@ export function findTextEntry(
     kind: 'textEntry',
     viewport,
     startMs: burst.firstFrame.atMs,
-    endMs: burst.lastFrame.atMs,
+    endMs: findLastEditMs(line, burst.lastFrame.atMs),
     point: getCenter(line.rect),
     confidence: CONFIDENCE.observed,
     targetRect: findFieldBounds(burst.frameBefore, viewport, line.rect),

@@ -29,6 +29,16 @@ export function fromViewportRect(rect: Rect, viewport: Viewport): Rect {
   );
 }
 
+/** Exact for whole pixels. */
+export function containsRect(outer: Rect, inner: Rect): boolean {
+  return (
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.w <= outer.x + outer.w &&
+    inner.y + inner.h <= outer.y + outer.h
+  );
+}
+
 /** Returns the luma of the viewport pixel (`x`, `y`). */
 export function getViewportLuma(
   {luma, width, height}: Frame,
