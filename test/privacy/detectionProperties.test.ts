@@ -151,6 +151,10 @@ it('returns sorted, disjoint, non-empty ranges inside any text', () => {
   );
 });
 
+it('finds no address in spaced dots before an at sign', () => {
+  expect(findSensitiveText(`${' .'.repeat(60)}@example.org`)).toEqual([]);
+});
+
 it.each(['1', '1 ', 'a@', 'a.', 'one ', 'DE89 ', '+1 '])(
   'finds a value after 5,000 repetitions of "%s"',
   unit => {

@@ -56,7 +56,7 @@ function isDamagedNumber(word: string): boolean {
   // Z, S and B are also units and model names (5S, 2B), so they need a majority of digits.
   return /[ZSB]/.test(word)
     ? digitCount >= 2 && digitCount * 2 >= word.length
-    : digitCount > 0 || /^[OIl]{4}$/.test(word);
+    : digitCount > 0 || /^(?:[OIl]{4}|[Oo]{4})$/.test(word);
 }
 
 /** Restores the digits in words that are numbers with OCR damage. Offsets stay valid. */

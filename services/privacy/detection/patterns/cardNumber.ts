@@ -10,7 +10,8 @@ const MIN_DIGIT_COUNT = 13;
 const MAX_DIGIT_COUNT = 19;
 const USUAL_DIGIT_COUNT = 16;
 
-const DIGIT_RUN = /\+?\d+(?:[ \n,.-]{1,3}\d+)*/g;
+/** Ends before an expiry date or a time. */
+const DIGIT_RUN = /\+?\d+(?:[ \n,.·-]{1,3}(?!\d\d?[/:]\d)\d+)*/g;
 
 /** Group lengths: fours, of which OCR may join some, or 4-6-5, 4-6-4 and 4-3-3-3. */
 const PRINTED_LAYOUT = /^(?:(?:(?:4|8|12|16) )*\d+|4 6 [45]|10 [45]|4 3 3 3)$/;
@@ -35,7 +36,8 @@ function isCardNumber(groups: DigitGroup[], isAtLineStart: boolean): boolean {
   }
   const isDecimal = groups.length === 2 && groups[1].separator === '.';
   if (PRINTED_LAYOUT.test(groups.map(group => group.text.length).join(' '))) {
-    const isYearList = /^(?:19|20)/.test(digits) && isProgression(groups);
+    const isYearList =
+      /^(?:(?:19|20)\d\d)+$/.test(digits) && isProgression(groups);
     const issuerPattern =
       isAtLineStart || groups.length === 1 ? /^[1-9]/ : /^[2-6]/;
     return issuerPattern.test(digits) && !isDecimal && !isYearList;

@@ -8,14 +8,24 @@ const MAX_DOMAIN_LENGTH = 255;
 
 const ALPHANUMERIC = String.raw`[${LETTERS}\d]`;
 const LABEL = String.raw`${ALPHANUMERIC}[${LETTERS}\d-]*`;
-const COMMON_ENDING = `${COMMON_TOP_LEVEL_DOMAIN}(?!${ALPHANUMERIC}|@)`;
+const COMMON_ENDING = `(?:${COMMON_TOP_LEVEL_DOMAIN}|Com|Org|Net|COM|ORG|NET)(?!${ALPHANUMERIC}|@)`;
 
 /** OCR reads a small at sign as © or ®. */
-const AT_SIGN = /[ \n]?[@©®][ \n]?/g;
+const AT_SIGN = /[ \n]{0,2}[@©®][ \n]{0,2}/g;
 
-/** Matches backward from `lastIndex`. A line can wrap after punctuation, and OCR adds a space beside a dot. */
+/** Each character matches one alternative only, which rules out exponential backtracking. */
+const LOCAL_CHARACTER = [
+  String.raw`[${LETTERS}\d_%+'*•-]`,
+  // A dot, but no ellipsis.
+  String.raw`\.(?!\.\.)`,
+  // A line wrap after punctuation.
+  String.raw`(?<=[._+-])\n`,
+  // A space that OCR put beside a dot.
+  String.raw` (?=\.|(?<= \. )|(?<=\b[a-z]{1,20}\. )[a-z]+ ?@)`,
+].join('|');
+/** Matches backward from `lastIndex`. */
 const LOCAL_PART = new RegExp(
-  String.raw`(?<=([${LETTERS}\d_](?:[${LETTERS}\d._%+'*•-]|[._+-]\n| \.|(?<=\b[a-z]{1,20})\. (?=[a-z]+ ?@)){0,${MAX_LOCAL_PART_LENGTH}}|[${UNSPACED_LETTERS}]{1,8}))`,
+  String.raw`(?<=([${LETTERS}\d_](?:${LOCAL_CHARACTER}){0,${MAX_LOCAL_PART_LENGTH}}|[${UNSPACED_LETTERS}]{1,8}))`,
   'y',
 );
 const INTACT_DOMAIN = new RegExp(

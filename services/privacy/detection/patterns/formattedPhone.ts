@@ -13,7 +13,7 @@ const MIN_INTERNATIONAL_DIGIT_COUNT = 10;
 /** Ends before a group that starts a time, a date or an amount. */
 const INTERNATIONAL_RUN =
   /(?:\(?\+ ?\(?|\b(?=00[ 1-9]|011[ -])(?<!\d[ .,-]))\d{1,17}(?:[ \n()./-]{1,3}\d{1,12}){0,16}(?!\d|[:/]\d|,\d\d\b)/g;
-const DIALLING_PREFIX = /^(?:00|011)/;
+const DIALLING_PREFIX = /^(?:0011|00|011)/;
 
 /** After a complete number, these start another value. */
 const VALUE_SEPARATOR = /[\n/(]| {2}| - |\. /;

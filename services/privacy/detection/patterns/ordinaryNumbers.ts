@@ -5,12 +5,13 @@ const YEAR = String.raw`(?:19|20)\d\d`;
 const DAY = String.raw`(?:[12]\d|3[01]|0?[1-9])`;
 const HOUR = String.raw`(?:2[0-4]|[01]?\d)`;
 const OCTET = String.raw`(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)`;
+/** English alone: in the other languages, the month's name separates the day from the year. */
 const MONTH_NAME =
-  '(?:jan|ene|gen|f[eé][bv]|m[aä]a?r|a[pbv]r|ma[yig]|mei|ju[nli]|giu|lug|a[ug][go]|aoû|se[pt]|o[ckt]t|nov|d[eéi][cz])[a-z]{0,7}';
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 const CURRENCY_CODE =
-  'usd|eur|gbp|chf|jpy|cny|inr|cad|aud|sek|nok|dkk|pln|czk|huf|brl|mxn|cop|clp|ars|idr|krw|vnd|rub|rp|rs|kr|kč|zł|ft';
+  'usd|eur|gbp|chf|jpy|cny|inr|cad|aud|sek|nok|dkk|pln|czk|huf|brl|mxn|cop|clp|ars|idr|krw|vnd|rub|rp|rs|kr|kč|zł';
 const UNIT = [
-  'euros?|dollars?|pounds|yen|km|kg|kwh|kcal|[kmgt]b|bytes|ms|px|[kmg]?hz',
+  'euros?|dollars?|pounds|yen|km|kg|kwh|kcal|[kmgt]b|bytes|px|[kmg]?hz',
   'views|steps|points|pts|followers|downloads|likes|results|items|users|files|rows',
   'aufrufe|schritte|punkte|pasos|puntos|visitas|vues|passi|punti|stappen|punten|weergaven',
 ].join('|');
@@ -39,6 +40,10 @@ const NEVER_PHONE = compileAlternatives([
   // 12/28 and 24.12.
   String.raw`(?<!\d[./])${DAY}/(?:${YEAR}|\d\d?)(?!/\d)`,
   String.raw`(?<!\d\.)${DAY}\.${DAY}\.`,
+  // 1021-1040 of 5230
+  String.raw`(?<!\d[ -])\d{1,7}-\d{1,7}(?= (?:of|von|de|sur|di|van) \d)`,
+  // 1 350 000,00
+  String.raw`(?<!\d )[1-9]\d{0,2}(?: \d{3}){1,4}[.,]\d\d`,
   // 2009-2025
   String.raw`(?<!\d[ -])${YEAR} ?[-/] ?${YEAR}`,
   // 19:33:08,914 +0100
@@ -59,15 +64,15 @@ const PHONE_ONLY_WITH_LABEL = compileAlternatives([
   // 1,482,309.50
   String.raw`(?<!\d[.,'])[1-9]\d{0,2}(?:(?:,\d\d){0,3}(?:[,']\d{3}){1,6}(?:\.\d+)?|(?:\.\d{3}){1,6}(?:,\d+)?)(?!\.\d)`,
   // 5.12.3 (4821): dotted parts, one of which is a single digit.
-  String.raw`(?<!\d\.)(?=(?:\d{1,8}\.){0,4}\d(?!\d))\d{1,4}(?:\.\d{1,10}){1,5}(?:[-+]\d+| \(\d+\))?`,
+  String.raw`(?<!\d\.)(?=(?:\d{1,8}\.){0,4}\d(?!\d))\d{1,4}(?:\.\d{1,10}){1,5}(?!\.\d)(?:[-+]\d+| \(\d+\))?`,
   // 37.819929
-  String.raw`(?<!\d\.)(?:0|[1-9]\d{0,7})\.\d+(?!\.\d)`,
+  String.raw`(?<!\d\.)(?:0|[1-9]\d{0,9})\.\d+(?!\.\d)`,
   String.raw`(?<!\d,)(?:0|[1-9]\d{0,6}),\d{1,6}(?!,\d)`,
   // 0900-1700
   String.raw`(?<!\d[ -])[01]\d[03]0 ?- ?[012]\d[03]0`,
   // INV-2024-00123, /orders/12345678 and 5550132ec7
   String.raw`(?<=[a-z_][-/]?|\d\+)\d[\w-]*`,
-  String.raw`(?<!\d-)\d+(?!x\d{1,3}\b|ext)[a-z_]\w*`,
+  String.raw`(?<!\d-)\d+(?!x\d{1,5}\b|ext)[a-z_]\w*`,
 ]);
 
 /** Erases dates, times, amounts, versions, addresses and identifiers. Offsets stay valid. */

@@ -38,7 +38,7 @@ const ROUND_QUANTITY =
   /^(?:[1-9]\d?(?: \d{3}){2}|[1-9]\d{0,2}(?: \d{3})+ 000|[1-9]\d{0,2}0{5,})$/;
 const ROUND_RANGE = /^[1-9]\d+[05][01]-[1-9]\d+[05]0$/;
 const YEAR_LIST = /^(?:(?:19|20)\d\d ?)+$/;
-const SCORE_LIST = /^\d\d?-\d\d?(?:,? \d\d?-\d\d?)+$/;
+const SCORE_LIST = /^\d{1,4}-\d{1,3}(?:,? \d{1,4}-\d{1,3})+$/;
 const KEYBOARD_ROW = '01234567890';
 
 /** Joins the pieces between wide separators while one of them is too short to be a number. */
@@ -77,10 +77,30 @@ function splitLongRun(groups: DigitGroup[]): DigitGroup[][] {
   });
 }
 
+/** Returns true for the space in 555-0101 555-0177. */
+function isBetweenHyphenatedNumbers(
+  groups: DigitGroup[],
+  index: number,
+): boolean {
+  return (
+    groups[index].separator === ' ' &&
+    groups[index - 1].separator === '-' &&
+    groups[index - 1].text.length >= 4 &&
+    groups[index + 1]?.separator === '-'
+  );
+}
+
 function listCandidates(groups: DigitGroup[]): DigitGroup[][] {
+  const pieceStarts = new Set(
+    groups.filter(
+      (group, index) =>
+        WIDE_SEPARATOR.test(group.separator) ||
+        isBetweenHyphenatedNumbers(groups, index),
+    ),
+  );
   const pieces = splitIntoRuns(
     groups,
-    (_run, group) => !WIDE_SEPARATOR.test(group.separator),
+    (_run, group) => !pieceStarts.has(group),
   );
   return splitIntoRuns(pieces, canJoinPieces)
     .map(joinedPieces => joinedPieces.flat())

@@ -42,6 +42,10 @@ const WEB_ADDRESS_LEAD =
 const MAIL_CUE =
   /mail|address|adres|correo|courriel|posta|\b(?:send|sent|write|forward|invite|contact|reach|user|username|type|enter|schreib\w*|schick\w*|stuur|outlook|icloud|yahoo|gmx)\b/i;
 
+/** One word that is introduced as a value: "it is maria". */
+const ANNOUNCED_WORD = /\b(?:is|it's|that's|to|as|use) \S+$/i;
+const ANNOUNCED_PRONOUN = /(?:mail|\bis|\bto) (?:me|it)$/i;
+
 function isSpelledCharacter(word: string): boolean {
   return (
     word.length === 1 ||
@@ -85,10 +89,11 @@ function isMailboxLikely(
   domain: string,
 ): boolean {
   return (
-    !WEB_ADDRESS_LEAD.test(localPart) &&
+    (!WEB_ADDRESS_LEAD.test(localPart) || ANNOUNCED_PRONOUN.test(textBefore)) &&
     !/^www\b/i.test(domain) &&
     (SPOKEN_DOT.test(domain) ||
       /[\s._\d]/.test(localPart) ||
+      ANNOUNCED_WORD.test(textBefore) ||
       MAIL_CUE.test(`${textBefore} ${domain}`))
   );
 }
