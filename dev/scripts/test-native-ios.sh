@@ -27,8 +27,8 @@ build_directory=$(mktemp -d)
 trap 'rm -rf "$build_directory"' EXIT
 
 cd "$project_directory/ios"
-source_directories=(Core/Sources Core/Tests Shared Stepveil StepveilBroadcast)
+source_paths=(Core/Package.swift Core/Sources Core/Tests Shared Stepveil StepveilBroadcast)
 
-find "${source_directories[@]}" -name '*.swift' -exec swiftc -frontend -parse -swift-version 5 {} +
-swift format lint --strict --recursive "${source_directories[@]}"
+find "${source_paths[@]}" -name '*.swift' -exec swiftc -frontend -parse -swift-version 5 {} +
+swift format lint --strict --recursive "${source_paths[@]}"
 swift test --package-path Core --scratch-path "$build_directory" -Xswiftc -warnings-as-errors
