@@ -1,3 +1,4 @@
+import type {StoreApi} from 'zustand/vanilla';
 import {createFakePlatform, type FakePlatformOptions} from '../../dev/fakes';
 import {startServices, type AppServices} from '../../services';
 
@@ -24,4 +25,16 @@ export async function startWithReadyProject(options?: FakePlatformOptions) {
   const projectId = await recordProject(services);
   await services.jobs.waitUntilIdle();
   return {fakes, services, projectId};
+}
+
+/** Resolves once the state of `store` satisfies `predicate`. */
+export function waitUntil<State>(
+  store: StoreApi<State>,
+  predicate: (state: State) => boolean,
+) {
+  return new Promise<void>(resolve => {
+    const checkState = (state: State) => predicate(state) && resolve();
+    store.subscribe(checkState);
+    checkState(store.getState());
+  });
 }
