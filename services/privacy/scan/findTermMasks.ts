@@ -1,22 +1,38 @@
 import type {Mask} from '../../../models';
 import type {ProgressListener} from '../../interfaces';
 import type {ProjectJob} from '../../jobs/projectJob';
-import {findTermMatches} from '../detection';
-import {findMasks} from './findMasks';
+import {createTracker} from '../tracking/tracker';
+import {trackSightings, type FrameSightings} from '../tracking/trackSightings';
+import {buildMasks} from './buildMasks';
+import {coverTypedValues} from './coverTyping';
+import {createTermFinder, findSightings, type Sighting} from './findSightings';
+import {isSameTrackedValue} from './valueVariants';
 
-/** Suggests a mask for each appearance of `term` in the stored text samples. */
+/** Suggests a mask for each appearance of `term` in the stored text samples, without new OCR. */
 export async function findTermMasks(
   job: ProjectJob,
   term: string,
   onProgress: ProgressListener,
 ): Promise<Mask[]> {
-  const samples = await job.storage.textSamples.readSamples(job.project.id);
-  const masks = findMasks(job, samples, text =>
-    findTermMatches(text, term).map(match => ({
-      ...match,
-      patternType: 'customText',
-    })),
+  const {storage, project} = job;
+  const frames: FrameSightings<Sighting>[] = [];
+  for (const sample of await storage.textSamples.readSamples(project.id)) {
+    const sightings = await findSightings(job, sample, [
+      createTermFinder(term),
+    ]);
+    if (sightings.length > 0) {
+      frames.push({atMs: sample.atMs, sightings});
+    }
+  }
+  const appearances = await trackSightings(
+    job,
+    createTracker<Sighting>(job, isSameTrackedValue),
+    frames,
+    onProgress,
   );
-  onProgress(1);
-  return masks;
+  return coverTypedValues(
+    job,
+    await buildMasks(job, appearances),
+    storage.interactions.listRecords(project.id),
+  );
 }

@@ -1,0 +1,96 @@
+import {CELL_SIZE_PX, REDRAWN_CELL, type CellGrid} from '../../frames/cellGrid';
+import type {Frame} from '../../interfaces';
+
+/** The luma step along a line that separates a glyph's stroke from noise and gradients. */
+const MIN_STROKE_CONTRAST = 5;
+/** Separates the shortest sensitive value from a caret, a key, a spinner or an icon. */
+const MIN_RUN_CELL_COUNT = 4;
+
+const UNKNOWN = 0;
+const PLAIN = 1;
+const STROKED = 2;
+
+/** Tells which cells of one frame can hold text. Cells are indexed as in `CellGrid`. */
+export type TextCells = {
+  frame: Frame;
+  hasStroke(cellIndex: number): boolean;
+  /** Returns true when the cell is in a run of stroked cells that is as long as a short value. */
+  isInText(
+    cellIndex: number,
+    isIncluded?: (cellIndex: number) => boolean,
+  ): boolean;
+};
+
+export function listRedrawnCells({cells, changedIndices}: CellGrid): number[] {
+  return changedIndices.filter(index => cells[index] >= REDRAWN_CELL);
+}
+
+export function createTextCells(frame: Frame, isSideways: boolean): TextCells {
+  const {luma, width, height} = frame;
+  const columnCount = Math.ceil(width / CELL_SIZE_PX);
+  const rowCount = Math.ceil(height / CELL_SIZE_PX);
+  const states = new Uint8Array(columnCount * rowCount);
+  const pixelStride = isSideways ? width : 1;
+  const cellStride = isSideways ? columnCount : 1;
+
+  function findStroke(cellIndex: number): boolean {
+    const left = (cellIndex % columnCount) * CELL_SIZE_PX;
+    const top = Math.floor(cellIndex / columnCount) * CELL_SIZE_PX;
+    const right = Math.min(left + CELL_SIZE_PX, isSideways ? width : width - 1);
+    const bottom = Math.min(
+      top + CELL_SIZE_PX,
+      isSideways ? height - 1 : height,
+    );
+    for (let y = top; y < bottom; y++) {
+      for (
+        let index = y * width + left, endIndex = y * width + right;
+        index < endIndex;
+        index++
+      ) {
+        const step = luma[index + pixelStride] - luma[index];
+        if (step >= MIN_STROKE_CONTRAST || step <= -MIN_STROKE_CONTRAST) {
+          return true;
+        }
+      }
+    }
+    return false;
+  }
+
+  function hasStroke(cellIndex: number): boolean {
+    if (states[cellIndex] === UNKNOWN) {
+      states[cellIndex] = findStroke(cellIndex) ? STROKED : PLAIN;
+    }
+    return states[cellIndex] === STROKED;
+  }
+
+  return {
+    frame,
+    hasStroke,
+    isInText(cellIndex, isIncluded) {
+      if (isIncluded?.(cellIndex) === false || !hasStroke(cellIndex)) {
+        return false;
+      }
+      const lineStart = isSideways ? 0 : cellIndex - (cellIndex % columnCount);
+      const lineEnd = isSideways ? states.length : lineStart + columnCount;
+      let cellCount = 1;
+      for (
+        let stride = -cellStride;
+        stride <= cellStride;
+        stride += 2 * cellStride
+      ) {
+        let index = cellIndex + stride;
+        while (
+          cellCount < MIN_RUN_CELL_COUNT &&
+          index >= lineStart &&
+          index < lineEnd &&
+          isIncluded?.(index) !== false &&
+          hasStroke(index)
+        ) {
+          cellCount++;
+          index += stride;
+        }
+      }
+      return cellCount === MIN_RUN_CELL_COUNT;
+    },
+  };
+}

@@ -1,0 +1,196 @@
+import {maxBy, sortBy, uniqBy} from 'es-toolkit';
+import type {Point} from '../../../models';
+import type {Frame} from '../../interfaces';
+import {
+  EXACT_SCORE,
+  refineMatch,
+  scorePlacement,
+  searchAxis,
+  type Match,
+} from './searchTemplate';
+import {
+  computeCorrelation,
+  shiftPlacement,
+  zoomPlacement,
+  type Placement,
+  type Template,
+} from './template';
+import type {TemplateFeatures} from './templateFeatures';
+import type {Transition} from './transition';
+
+/** Separates the content, at any subpixel phase, from other text. */
+const STRONG_SCORE = 0.8;
+/** Separates faded or blurred content at a plausible position from most other text. */
+const WEAK_SCORE = 0.62;
+/** A part has fewer pixels than the whole, so it reaches a higher score by chance. */
+const PART_SCORE = 0.82;
+/** Decides between similar rows of a list in favour of the one that moved with the list. */
+const MAIN_SHIFT_BONUS = 0.1;
+/** How much the subpixel phase changes the score of the same content. */
+const PHASE_SCORE_RANGE = 0.12;
+/** Separates the error of a prediction from a different position. */
+const POSITION_TOLERANCE_PX = 2;
+const REFINED_CANDIDATE_COUNT = 2;
+/** Dialogs and fade-through transitions zoom by up to this many levels between two frames. */
+const ZOOM_LEVEL_COUNTS = [-4, -3, -2, -1, 1, 2, 3, 4];
+const HEADINGS: Point[] = [
+  {x: 0, y: -1},
+  {x: 0, y: 1},
+  {x: -1, y: 0},
+  {x: 1, y: 0},
+];
+const NO_SHIFT: Point = {x: 0, y: 0};
+
+/** What is known about the content in `transition.from`. */
+export type ContentState = {
+  template: Template;
+  features: TemplateFeatures;
+  placement: Placement;
+  /** The change of `placement` in the previous transition. */
+  velocity: Placement;
+};
+
+export type Location = {placement: Placement; isCertain: boolean};
+
+function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+/** The first prediction follows the main shift, when there is one. */
+function predictPlacements(
+  {placement, velocity}: ContentState,
+  {shifts}: Transition,
+): Placement[] {
+  return uniqBy(
+    [
+      ...shifts.map(shift => shiftPlacement(placement, shift)),
+      placement,
+      {
+        ...shiftPlacement(placement, velocity),
+        zoomLevel: placement.zoomLevel + velocity.zoomLevel,
+      },
+    ],
+    ({x, y, zoomLevel}) =>
+      `${Math.round(2 * x)} ${Math.round(2 * y)} ${zoomLevel}`,
+  );
+}
+
+/** Moving content is not searched against its direction, where similar rows of a list enter. */
+function searchPlacements(
+  {features, placement, velocity}: ContentState,
+  frame: Frame,
+): Placement[] {
+  const frameCenter = {x: frame.width / 2, y: frame.height / 2};
+  return [
+    ...HEADINGS.filter(
+      ({x, y}) => x * velocity.x + y * velocity.y > -POSITION_TOLERANCE_PX,
+    ).flatMap(heading =>
+      searchAxis(features.probes, frame, placement, heading),
+    ),
+    ...ZOOM_LEVEL_COUNTS.map(levelCount =>
+      zoomPlacement(placement, levelCount, frameCenter),
+    ),
+  ];
+}
+
+/** Returns true when `match` is similar text that was already on screen beside the content. */
+function isOtherContent(
+  {template, placement}: ContentState,
+  {from, shifts}: Transition,
+  match: Match,
+): boolean {
+  return [NO_SHIFT, ...shifts.slice(0, 1)].some(({x, y}) => {
+    const origin = shiftPlacement(match.placement, {x: -x, y: -y});
+    return (
+      getDistance(origin, placement) > POSITION_TOLERANCE_PX &&
+      computeCorrelation(template, from, origin) >
+        match.score - PHASE_SCORE_RANGE
+    );
+  });
+}
+
+function findBestMatch(
+  state: ContentState,
+  transition: Transition,
+  placements: Placement[],
+): Match | undefined {
+  const {template} = state;
+  const mainPlacement = shiftPlacement(
+    state.placement,
+    transition.shifts[0] ?? NO_SHIFT,
+  );
+  const followsMainShift = (match: Match): boolean =>
+    getDistance(match.placement, mainPlacement) <= POSITION_TOLERANCE_PX;
+  const getRank = (match: Match): number =>
+    match.score + (followsMainShift(match) ? MAIN_SHIFT_BONUS : 0);
+  const candidates = sortBy(
+    placements.map(placement =>
+      scorePlacement(template, transition.to, placement),
+    ),
+    [match => -getRank(match)],
+  );
+  const matches: Match[] = [];
+  for (const candidate of candidates.slice(0, REFINED_CANDIDATE_COUNT)) {
+    const match = refineMatch(template, transition.to, candidate);
+    const isPredicted =
+      followsMainShift(match) ||
+      (match.placement === state.placement && match.score >= EXACT_SCORE);
+    if (
+      match.score >= WEAK_SCORE &&
+      (isPredicted || !isOtherContent(state, transition, match))
+    ) {
+      matches.push(match);
+      if (isPredicted && match.score >= STRONG_SCORE) {
+        break;
+      }
+    }
+  }
+  return maxBy(matches, getRank);
+}
+
+function scoreBestPart(
+  {template, features}: ContentState,
+  frame: Frame,
+  placement: Placement,
+): Match {
+  const scores = features.parts.map(part =>
+    computeCorrelation(template, frame, placement, part),
+  );
+  return {placement, score: Math.max(0, ...scores)};
+}
+
+/**
+ * Returns where any part of the content is in `transition.to`. The frame's motion candidates
+ * are tried first; the costly search runs only when they fail and `isSearchEnabled`.
+ */
+export function locateContent(
+  state: ContentState,
+  transition: Transition,
+  isSearchEnabled: boolean,
+): Location | undefined {
+  const predictions = predictPlacements(state, transition);
+  const predictedMatch = findBestMatch(state, transition, predictions);
+  if (predictedMatch && predictedMatch.score >= STRONG_SCORE) {
+    return {placement: predictedMatch.placement, isCertain: true};
+  }
+  const partMatch = maxBy(
+    predictions.map(placement =>
+      scoreBestPart(state, transition.to, placement),
+    ),
+    ({score}) => score,
+  );
+  if (partMatch && partMatch.score >= EXACT_SCORE) {
+    return {placement: partMatch.placement, isCertain: true};
+  }
+  const searchedMatch = isSearchEnabled
+    ? findBestMatch(state, transition, searchPlacements(state, transition.to))
+    : undefined;
+  if (searchedMatch && searchedMatch.score >= STRONG_SCORE) {
+    return {placement: searchedMatch.placement, isCertain: true};
+  }
+  const weakMatch =
+    partMatch && partMatch.score >= PART_SCORE
+      ? partMatch
+      : predictedMatch ?? searchedMatch;
+  return weakMatch && {placement: weakMatch.placement, isCertain: false};
+}

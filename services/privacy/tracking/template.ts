@@ -1,0 +1,188 @@
+import {clamp} from 'es-toolkit';
+import type {Point, Rect, Size} from '../../../models';
+import type {Frame} from '../../interfaces';
+
+/** The ratio between two zoom levels. It moves the ends of a typical value by under a pixel. */
+const ZOOM_STEP = 1.02;
+/** A short word alone matches any other, so its template includes the surroundings. */
+const MIN_WIDTH_PX = 20;
+/** Bounds the cost of one comparison: a larger template skips rows. */
+const MAX_SAMPLE_COUNT = 1000;
+/** Separates a faded glyph from the residue that an encoder leaves after it. */
+const MIN_CONTRAST_RATIO = 0.1;
+/** Separates a part that identifies the content from one that matches by chance. */
+const MIN_COMPARED_WIDTH_PX = 10;
+
+/** The top-left corner of a template in frame pixels, and its zoom level. */
+export type Placement = Point & {zoomLevel: number};
+
+/** Every `rowStep`th row of a template, resampled for one zoom level and half-pixel phase. */
+type Patch = Size & {luma: Uint8Array};
+
+export type Template = {
+  frame: Frame;
+  /** Whole pixels of `frame`. */
+  box: Rect;
+  rowStep: number;
+  patches: Map<number, Patch>;
+};
+
+export function createTemplate(frame: Frame, contentBox: Rect): Template {
+  const marginPx = Math.max(1, (MIN_WIDTH_PX - contentBox.w) / 2);
+  const x = clamp(Math.floor(contentBox.x - marginPx), 0, frame.width - 1);
+  const y = clamp(Math.floor(contentBox.y), 0, frame.height - 1);
+  const w =
+    clamp(
+      Math.ceil(contentBox.x + contentBox.w + marginPx),
+      x + 1,
+      frame.width,
+    ) - x;
+  const h =
+    clamp(Math.ceil(contentBox.y + contentBox.h), y + 1, frame.height) - y;
+  return {
+    frame,
+    box: {x, y, w, h},
+    rowStep: Math.ceil((w * h) / MAX_SAMPLE_COUNT),
+    patches: new Map(),
+  };
+}
+
+export function getPlacedBox(
+  {box}: Template,
+  {x, y, zoomLevel}: Placement,
+): Rect {
+  const scale = ZOOM_STEP ** zoomLevel;
+  return {x, y, w: box.w * scale, h: box.h * scale};
+}
+
+export function shiftPlacement(
+  {x, y, zoomLevel}: Placement,
+  shift: Point,
+): Placement {
+  return {x: x + shift.x, y: y + shift.y, zoomLevel};
+}
+
+/** Changes the zoom level by `levelCount` and keeps `origin` fixed. */
+export function zoomPlacement(
+  {x, y, zoomLevel}: Placement,
+  levelCount: number,
+  origin: Point,
+): Placement {
+  const ratio = ZOOM_STEP ** levelCount;
+  return {
+    x: origin.x + (x - origin.x) * ratio,
+    y: origin.y + (y - origin.y) * ratio,
+    zoomLevel: zoomLevel + levelCount,
+  };
+}
+
+function renderPatch(
+  {frame, box, rowStep}: Template,
+  scale: number,
+  phase: Point,
+): Patch {
+  const width = Math.round(box.w * scale);
+  const height = Math.round(box.h * scale);
+  const luma = new Uint8Array(width * Math.ceil(height / rowStep));
+  const source = frame.luma;
+  const lastX = frame.width - 1;
+  let index = 0;
+  for (let row = 0; row < height; row += rowStep) {
+    const y = clamp(
+      box.y + (row + 0.5 - phase.y) / scale - 0.5,
+      0,
+      frame.height - 1,
+    );
+    const upperOffset = Math.floor(y) * frame.width;
+    const lowerOffset = Math.ceil(y) * frame.width;
+    const lowerWeight = y % 1;
+    for (let column = 0; column < width; column++) {
+      const unclampedX = box.x + (column + 0.5 - phase.x) / scale - 0.5;
+      const x = unclampedX < 0 ? 0 : unclampedX;
+      const left = x < lastX ? Math.floor(x) : lastX;
+      const right = x < lastX ? left + 1 : lastX;
+      const upper =
+        source[upperOffset + left] +
+        (source[upperOffset + right] - source[upperOffset + left]) * (x - left);
+      const lower =
+        source[lowerOffset + left] +
+        (source[lowerOffset + right] - source[lowerOffset + left]) * (x - left);
+      luma[index++] = upper + (lower - upper) * lowerWeight + 0.5;
+    }
+  }
+  return {width, height, luma};
+}
+
+function getPatch(template: Template, zoomLevel: number, phase: Point): Patch {
+  const key = 4 * zoomLevel + 4 * phase.y + 2 * phase.x;
+  let patch = template.patches.get(key);
+  if (!patch) {
+    patch = renderPatch(template, ZOOM_STEP ** zoomLevel, phase);
+    template.patches.set(key, patch);
+  }
+  return patch;
+}
+
+/**
+ * Returns the normalized cross-correlation of `frame` and the template at `placement`, rounded
+ * to half a pixel. `part` limits it to a rect in template pixels. Each row loses its own mean:
+ * otherwise any two lines of text correlate, as dark stripes.
+ */
+export function computeCorrelation(
+  template: Template,
+  frame: Frame,
+  placement: Placement,
+  part?: Rect,
+): number {
+  const x = Math.round(2 * placement.x) / 2;
+  const y = Math.round(2 * placement.y) / 2;
+  const left = Math.floor(x);
+  const top = Math.floor(y);
+  const patch = getPatch(template, placement.zoomLevel, {
+    x: x - left,
+    y: y - top,
+  });
+  const {box, rowStep} = template;
+  const scale = ZOOM_STEP ** placement.zoomLevel;
+  const {x: partX, y: partY, w, h} = part ?? {x: 0, y: 0, w: box.w, h: box.h};
+  const startColumn = Math.max(Math.round(partX * scale), -left);
+  const columnCount =
+    Math.min(Math.round((partX + w) * scale), frame.width - left) - startColumn;
+  const startRow =
+    Math.ceil(Math.max(Math.round(partY * scale), -top) / rowStep) * rowStep;
+  const endRow = Math.min(Math.round((partY + h) * scale), frame.height - top);
+  if (columnCount < MIN_COMPARED_WIDTH_PX) {
+    return 0;
+  }
+  const frameLuma = frame.luma;
+  const patchLuma = patch.luma;
+  let covariance = 0;
+  let frameVariance = 0;
+  let patchVariance = 0;
+  for (let row = startRow; row < endRow; row += rowStep) {
+    let frameIndex = (top + row) * frame.width + left + startColumn;
+    let patchIndex = (row / rowStep) * patch.width + startColumn;
+    const endIndex = patchIndex + columnCount;
+    let frameSum = 0;
+    let patchSum = 0;
+    let frameSquares = 0;
+    let patchSquares = 0;
+    let products = 0;
+    for (; patchIndex < endIndex; patchIndex++, frameIndex++) {
+      const frameValue = frameLuma[frameIndex];
+      const patchValue = patchLuma[patchIndex];
+      frameSum += frameValue;
+      patchSum += patchValue;
+      frameSquares += frameValue * frameValue;
+      patchSquares += patchValue * patchValue;
+      products += frameValue * patchValue;
+    }
+    covariance += products - (frameSum * patchSum) / columnCount;
+    frameVariance += frameSquares - (frameSum * frameSum) / columnCount;
+    patchVariance += patchSquares - (patchSum * patchSum) / columnCount;
+  }
+  return patchVariance > columnCount &&
+    frameVariance > MIN_CONTRAST_RATIO ** 2 * patchVariance
+    ? covariance / Math.sqrt(frameVariance * patchVariance)
+    : 0;
+}

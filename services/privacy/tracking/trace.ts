@@ -1,0 +1,193 @@
+import {isEqual} from 'es-toolkit';
+import type {Point, Rect, TimedRect} from '../../../models';
+import type {Frame} from '../../interfaces';
+import {
+  expandRect,
+  getArea,
+  intersectRects,
+  mapFromRegion,
+  mapToRegion,
+  toNormalizedRect,
+  unionRects,
+} from '../../video/rects';
+import {estimateCover} from './estimateCover';
+import {locateContent, type ContentState} from './locateContent';
+import {createTemplate, getPlacedBox, type Placement} from './template';
+import {extractFeatures} from './templateFeatures';
+import {
+  transposeFrame,
+  transposeRect,
+  transposeTransition,
+  type Direction,
+  type Transition,
+} from './transition';
+
+/** Added before the first and after the last frame that shows the content. */
+export const TIME_PADDING_MS = 250;
+/** Separates the steps of one animation from a screen at rest. */
+const MAX_ANIMATION_GAP_MS = 200;
+/** Separates the rest of a transition from an animation that continues without the content. */
+const MAX_LOST_STEP_COUNT = 8;
+/** The position error of a weak match. */
+const UNCERTAINTY_PX = 1;
+const AT_REST: Placement = {x: 0, y: 0, zoomLevel: 0};
+
+/** Content to follow. Coordinates are normalized. */
+export type Target = {
+  /** One rect for each line of the content. */
+  rects: Rect[];
+  /** The distance by which the cover extends past `rects`. */
+  margin: Point;
+  isSideways: boolean;
+};
+
+/** The cover from `atMs` on, in the direction of tracking. */
+type Keyframe = {atMs: number; rects: Rect[]};
+
+/** The path of one target, in one direction from the frame on which it was seen. */
+export type Trace = ContentState & {
+  target: Target;
+  direction: Direction;
+  /** `target.rects`, normalized to the template's box. */
+  relativeRects: Rect[];
+  /** The last placement at which the content matched. */
+  matchedPlacement: Placement;
+  keyframes: Keyframe[];
+  changedAtMs: number;
+  lostStepCount: number;
+  isEnded: boolean;
+};
+
+function toFrameRect({template, target}: Trace, box: Rect): Rect {
+  const rect = toNormalizedRect(box, template.frame);
+  return target.isSideways ? transposeRect(rect) : rect;
+}
+
+function getContentBoxes(trace: Trace): Rect[] {
+  const box = getPlacedBox(trace.template, trace.matchedPlacement);
+  return trace.relativeRects.map(rect => mapFromRegion(rect, box));
+}
+
+/** Returns `target.rects` at the last matched position. */
+export function getContentRects(trace: Trace): Rect[] {
+  return getContentBoxes(trace).map(box => toFrameRect(trace, box));
+}
+
+function addKeyframe(trace: Trace, atMs: number, boxes: Rect[]): void {
+  const {margin} = trace.target;
+  const rects = boxes.map(box =>
+    expandRect(toFrameRect(trace, box), margin.x, margin.y),
+  );
+  if (!isEqual(trace.keyframes.at(-1)?.rects, rects)) {
+    trace.keyframes.push({atMs, rects});
+  }
+}
+
+function addUncertainKeyframe(trace: Trace, atMs: number, boxes: Rect[]): void {
+  addKeyframe(
+    trace,
+    atMs,
+    boxes.map(box => expandRect(box, UNCERTAINTY_PX, UNCERTAINTY_PX)),
+  );
+}
+
+/** Returns the forward and the backward trace of `target`, which `frame` shows. */
+export function startTraces(frame: Frame, target: Target): [Trace, Trace] {
+  const uprightFrame = target.isSideways ? transposeFrame(frame) : frame;
+  const frameBox = {x: 0, y: 0, w: uprightFrame.width, h: uprightFrame.height};
+  const boxes = target.rects.map(rect =>
+    mapFromRegion(target.isSideways ? transposeRect(rect) : rect, frameBox),
+  );
+  const template = createTemplate(uprightFrame, boxes.reduce(unionRects));
+  const features = extractFeatures(template);
+  const placement = {x: template.box.x, y: template.box.y, zoomLevel: 0};
+  const startTrace = (direction: Direction): Trace => {
+    const trace: Trace = {
+      target,
+      direction,
+      template,
+      features,
+      placement,
+      relativeRects: boxes.map(box => mapToRegion(box, template.box)),
+      matchedPlacement: placement,
+      velocity: AT_REST,
+      keyframes: [],
+      changedAtMs: frame.atMs,
+      lostStepCount: 0,
+      isEnded: false,
+    };
+    addKeyframe(trace, frame.atMs, getContentBoxes(trace));
+    return trace;
+  };
+  return [startTrace(1), startTrace(-1)];
+}
+
+/** Ends `trace` at `atMs`, and holds the last matched position for the padding. */
+export function endTrace(trace: Trace, atMs: number): void {
+  // Content that is lost when its surroundings come to rest has left the screen.
+  const lastMs = trace.lostStepCount > 0 ? trace.changedAtMs : atMs;
+  addKeyframe(trace, lastMs, getContentBoxes(trace));
+  addKeyframe(trace, lastMs + trace.direction * TIME_PADDING_MS, []);
+  trace.isEnded = true;
+}
+
+function moveTrace(trace: Trace, placement: Placement): void {
+  trace.velocity = {
+    x: placement.x - trace.placement.x,
+    y: placement.y - trace.placement.y,
+    zoomLevel: placement.zoomLevel - trace.placement.zoomLevel,
+  };
+  trace.placement = placement;
+}
+
+export function advanceTrace(trace: Trace, frameTransition: Transition): void {
+  const transition = trace.target.isSideways
+    ? transposeTransition(frameTransition)
+    : frameTransition;
+  const {atMs, changedRects} = transition;
+  const wasAtRest = Math.abs(atMs - trace.changedAtMs) > MAX_ANIMATION_GAP_MS;
+  if (trace.lostStepCount >= (wasAtRest ? 1 : MAX_LOST_STEP_COUNT)) {
+    endTrace(trace, atMs);
+    return;
+  }
+  const box = getPlacedBox(trace.template, trace.placement);
+  if (!changedRects.some(rect => getArea(intersectRects(rect, box)) > 0)) {
+    return;
+  }
+  if (wasAtRest) {
+    trace.velocity = AT_REST;
+  }
+  trace.changedAtMs = atMs;
+  const location = locateContent(trace, transition, trace.lostStepCount === 0);
+  if (location) {
+    moveTrace(trace, location.placement);
+    trace.matchedPlacement = location.placement;
+    trace.lostStepCount = 0;
+    (location.isCertain ? addKeyframe : addUncertainKeyframe)(
+      trace,
+      atMs,
+      getContentBoxes(trace),
+    );
+  } else {
+    trace.lostStepCount++;
+    const {placement, boxes} = estimateCover(
+      trace,
+      transition,
+      trace.lostStepCount,
+    );
+    moveTrace(trace, placement);
+    addUncertainKeyframe(trace, atMs, [...getContentBoxes(trace), ...boxes]);
+  }
+}
+
+/** Returns the cover of an ended trace, in no particular order. */
+export function getTraceEntries({keyframes}: Trace): TimedRect[] {
+  return keyframes.slice(1).flatMap(({atMs: nextMs}, index) => {
+    const {atMs, rects} = keyframes[index];
+    return rects.map(rect => ({
+      startMs: Math.min(atMs, nextMs),
+      endMs: Math.max(atMs, nextMs),
+      rect,
+    }));
+  });
+}
