@@ -11,12 +11,10 @@ function getCellsRect(rowIndex: number, columnIndex: number, columnCount = 1) {
 
 function createSample(startMs: number, ...texts: string[]): TextSample {
   const lines = texts.map((text, rowIndex) => {
-    const words = text
-      .split(' ')
-      .map((word, columnIndex) => ({
-        text: word,
-        rect: getCellsRect(rowIndex, columnIndex),
-      }));
+    const words = text.split(' ').map((word, columnIndex) => ({
+      text: word,
+      rect: getCellsRect(rowIndex, columnIndex),
+    }));
     return {
       text,
       words,
@@ -258,6 +256,18 @@ describe('screen text under a detected mask', () => {
     );
 
     expect(redactText('Tap “Billing”')).toBe('Tap “Billing”');
+  });
+
+  it('keeps a swept word that another line shows uncovered', async () => {
+    const {redactText} = await createRedactor(
+      [mask],
+      [
+        createSample(0, 'Billing hist0ry'),
+        createSample(5000, 'Billing history'),
+      ],
+    );
+
+    expect(redactText('Tap “Billing history”')).toBe('Tap “Billing history”');
   });
 
   it('keeps the keys of a covered keyboard', async () => {

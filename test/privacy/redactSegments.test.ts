@@ -17,13 +17,11 @@ function createSegments(...texts: string[]) {
 
 /** Word n lasts from n to n + 1 seconds. */
 function createWords(text: string) {
-  return text
-    .split(' ')
-    .map((word, index) => ({
-      text: word,
-      startMs: index * 1000,
-      endMs: (index + 1) * 1000,
-    }));
+  return text.split(' ').map((word, index) => ({
+    text: word,
+    startMs: index * 1000,
+    endMs: (index + 1) * 1000,
+  }));
 }
 
 describe('redactSegmentTexts', () => {

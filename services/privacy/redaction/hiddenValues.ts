@@ -1,4 +1,4 @@
-import {partition} from 'es-toolkit';
+import {partition, uniq} from 'es-toolkit';
 import type {Mask} from '../../../models';
 import {getComparisonKey} from '../detection';
 import type {CoveredText} from './coveredText';
@@ -36,46 +36,43 @@ function isDistinctive(text: string): boolean {
   return key.length >= minLength && !COMMON_WORDS.has(key);
 }
 
-/** Returns the words of the user's phrases that no uncovered line shows, such as a surname. */
-function listPrivateWords({userPhrases, readableLines}: CoveredText): string[] {
-  if (userPhrases.size === 0) {
-    return [];
-  }
-  const readableWords = new Set(
-    [...readableLines].flatMap(line => line.split(' ')),
-  );
-  const readableKeys = new Set([...readableWords].map(getComparisonKey));
-  return [...userPhrases]
-    .flatMap(phrase => phrase.split(' '))
-    .filter(word => !readableKeys.has(getComparisonKey(word)));
+function splitWords(texts: Iterable<string>): string[] {
+  return uniq([...texts].flatMap(text => text.split(' ')));
 }
 
 /** Returns the strings that exported text must not contain, given the accepted `masks`. */
 export function listHiddenValues(
   masks: Mask[],
-  coveredText: CoveredText,
+  {userPhrases, detectedPhrases, readableLines}: CoveredText,
 ): HiddenValues {
+  const readableKeys = new Set(splitWords(readableLines).map(getComparisonKey));
+  const isNeverReadable = (word: string): boolean =>
+    !readableKeys.has(getComparisonKey(word));
   const matchedTexts = masks.map(mask => mask.matchedText);
   const joinedKeys = matchedTexts
     .map(text => ` ${getComparisonKey(text)}`)
     .join('');
   // While orders@example.org is typed, a sample reads "order", which is also an ordinary word.
-  const [typedPrefixes, detectedPhrases] = partition(
-    [...coveredText.detectedPhrases],
-    phrase =>
-      (/^[A-Za-z]+\W?$/.test(phrase) || !isDistinctive(phrase)) &&
-      joinedKeys.includes(` ${getComparisonKey(phrase)}`),
+  const isTypedPrefix = (phrase: string): boolean =>
+    (/^[A-Za-z]+\W?$/.test(phrase) || !isDistinctive(phrase)) &&
+    joinedKeys.includes(` ${getComparisonKey(phrase)}`);
+
+  const [typedPrefixes, hiddenPhrases] = partition(
+    [...detectedPhrases].filter(phrase =>
+      phrase.split(' ').some(isNeverReadable),
+    ),
+    isTypedPrefix,
   );
   const [values, shortValues] = partition(
-    [...matchedTexts, ...coveredText.userPhrases],
+    [...matchedTexts, ...userPhrases],
     isDistinctive,
   );
-  const privateWords = listPrivateWords(coveredText).filter(isDistinctive);
+  // Narration often names one word of a covered phrase, such as a first name.
+  const hiddenWords = splitWords(userPhrases).filter(isNeverReadable);
   return {
     values: [
       ...values,
-      ...privateWords,
-      ...detectedPhrases.filter(isDistinctive),
+      ...[...hiddenWords, ...hiddenPhrases].filter(isDistinctive),
     ],
     shortValues,
     typedPrefixes,

@@ -15,6 +15,8 @@ const GROUP = /[A-Za-z\d]+/g;
 /** Capitals, and either groups or too few characters for a token. */
 const PRINTED_LAYOUT = /^[A-Z]{2}(?:\w{2,}[ -]|[A-Z\d]{0,21}$)/;
 
+const LEADING_GROUPS = /^[A-Z]{2}\d\d [A-Z\d]{4}(?: \d{4}){1,7}(?: \d{1,3}\b)?/;
+
 /** The letters and digits up to a group's end, and the length of that text with its separators. */
 type Candidate = {characters: string; length: number};
 
@@ -56,6 +58,15 @@ function isMostlyDigits({characters}: Candidate): boolean {
   );
 }
 
+/** Finds the first three or more groups of an IBAN that is clipped or partly typed. */
+function findLeadingGroups(
+  text: string,
+  candidates: Candidate[],
+): Candidate | undefined {
+  const groupsLength = LEADING_GROUPS.exec(text)?.[0].length;
+  return candidates.find(({length}) => length === groupsLength);
+}
+
 /** Returns the length of the IBAN at the start of `text`, or undefined without one. */
 function measureIban(text: string): number | undefined {
   const expectedCount = countrySpecs[readCountryCode(text)]?.chars;
@@ -73,7 +84,8 @@ function measureIban(text: string): number | undefined {
   const candidate =
     exactCandidate ??
     findCandidate(expectedCount - 1) ??
-    findCandidate(expectedCount + 1);
+    findCandidate(expectedCount + 1) ??
+    findLeadingGroups(text, candidates);
   return candidate &&
     isMostlyDigits(candidate) &&
     PRINTED_LAYOUT.test(text.slice(0, candidate.length))

@@ -21,7 +21,10 @@ const AMOUNT_RANGE = `${AMOUNT}(?: ?- ?${AMOUNT})?`;
 /** A date has exactly three parts, which tells it from 06.12.34.56.78. */
 function buildDatePattern(separator: string): string {
   const yearFirst = [YEAR, DAY, DAY].join(separator);
-  const yearLast = [DAY, DAY, String.raw`(?:${YEAR}|\d\d)`].join(separator);
+  // A date that is clipped at the screen's edge can start with the 0 of 10, 20 or 30.
+  const yearLast = [`(?:${DAY}|0)`, DAY, String.raw`(?:${YEAR}|\d\d)`].join(
+    separator,
+  );
   return String.raw`(?<!\d${separator})(?:${yearFirst}|${yearLast})(?!${separator}\d\d?(?![\d:]))`;
 }
 
