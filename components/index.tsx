@@ -13,6 +13,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {darkTheme, lightTheme} from '../stylesheets';
 import {PromptProvider, SnackbarProvider} from './generic';
 import {ModalBackground} from './generic/overlays/ModalBackground';
+import {GuidePreviewScreen} from './guideEditor/preview/GuidePreviewScreen';
 import {TabBar} from './navigation/TabBar';
 import {useNotificationRouting} from './navigation/useNotificationRouting';
 import {PrivacyReviewScreen} from './privacyReview';
@@ -44,7 +45,8 @@ function TabNavigator(): ReactElement {
 }
 
 function StackNavigator(): ReactElement {
-  const animation = useReducedMotion() ? 'fade' : 'default';
+  const isMotionReduced = useReducedMotion();
+  const animation = isMotionReduced ? 'fade' : 'default';
   return (
     <Stack.Navigator screenOptions={{headerShown: false, animation}}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -65,6 +67,14 @@ function StackNavigator(): ReactElement {
       />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
+      {/* These have a close button; a dismissal swipe would compete with their own gestures. */}
+      <Stack.Group
+        screenOptions={{
+          animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+          gestureEnabled: false,
+        }}>
+        <Stack.Screen name="GuidePreview" component={GuidePreviewScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

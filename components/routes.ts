@@ -14,6 +14,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProjectDetail: {projectId: string};
   GuideEditor: {projectId: string};
+  GuidePreview: {projectId: string};
   PrivacyReview: {projectId: string};
   Export: {projectId: string};
   PrivacyStatement: undefined;

@@ -1,1 +1,125 @@
-export default {};
+export default {
+  title: 'Guide',
+  stepList: 'Steps',
+  storyboard: 'Storyboard',
+  stepNumber: 'Step {{number}}',
+  stepPosition: 'Step {{number}} of {{total}}',
+  previousStep: 'Previous step',
+  nextStep: 'Next step',
+  screenshot: 'Screenshot of step {{number}}',
+  viewScreenshot: 'View screenshot of step {{number}}',
+  actions: {
+    add: 'Add step',
+    select: 'Select',
+    refine: 'Refine wording',
+    regenerate: 'Regenerate',
+  },
+  marks: {
+    edited: 'Edited',
+    trimmed: 'Trimmed',
+    unsaved: 'Not saved',
+  },
+  step: {
+    titleLabel: 'Title',
+    instructionLabel: 'Instruction',
+    titlePlaceholder: 'Name this step',
+    instructionPlaceholder: 'Describe what to do here',
+    emptyTitle: 'Enter a title. Until then, the step keeps its previous one.',
+    tooLong_one: 'Too long to save. Remove {{count}} character.',
+    tooLong_other: 'Too long to save. Remove {{count}} characters.',
+    trimmedNotice:
+      'This step is in a trimmed part of the recording, so exports leave it out.',
+    options: 'Step options',
+    moveEarlier: 'Move earlier',
+    moveLater: 'Move later',
+    moved: 'Moved to position {{number}}',
+    delete: 'Delete step',
+  },
+  deleted_one: 'Step deleted',
+  deleted_other: '{{count}} steps deleted',
+  unsaved: {
+    title: 'Step {{number}} has unsaved text',
+    message: 'If you leave now, the guide keeps the text that was last saved.',
+    fixFirst: 'Step {{number}} has unsaved text. Fix it first.',
+    showStep: 'Show step',
+    discard: 'Discard and leave',
+  },
+  selection: {
+    title: 'Select steps',
+    count_one: '{{count}} selected',
+    count_other: '{{count}} selected',
+    cancel: 'Cancel selection',
+    selectAll: 'Select all',
+    deselectAll: 'Deselect all',
+    hintTitle: 'Merge or delete steps',
+    hint: 'Select two or more steps to see how they read as one.',
+  },
+  merge: {
+    action: 'Merge',
+    actionWithCount: 'Merge {{count}} steps',
+    preview: 'After merging',
+    done: '{{count}} steps merged',
+  },
+  progress: {
+    refinement: 'Refining wording',
+    regeneration: 'Regenerating guide',
+    update: 'Updating guide',
+  },
+  refine: {
+    done_one: 'Wording refined in {{count}} step',
+    done_other: 'Wording refined in {{count}} steps',
+    unchanged: 'Nothing to change. The wording is already clear.',
+  },
+  regenerate: {
+    title: 'Regenerate guide?',
+    message: 'This replaces all steps with new ones built from the recording.',
+    messageWithEdits_one:
+      'The step you edited stays as it is. All other steps are replaced with new ones built from the recording.',
+    messageWithEdits_other:
+      'The {{count}} steps you edited stay as they are. All other steps are replaced with new ones built from the recording.',
+    done: 'Guide regenerated',
+    noSteps: 'No steps were found in this recording. Add them yourself.',
+  },
+  frame: {
+    addTitle: 'Add step',
+    change: 'Change frame',
+    hint: 'Drag along the timeline to the frame this step should show.',
+    confirm: 'Use this frame',
+  },
+  highlight: {
+    title: 'Highlight',
+    area: 'Highlighted area',
+    move: 'Move highlight',
+    add: 'Add highlight',
+    remove: 'Remove',
+    removed: 'Highlight removed',
+    moveHint: 'Drag the highlight to move it, or a corner to resize it.',
+    drawHint: 'Drag across the picture to highlight what matters in this step.',
+  },
+  preview: {
+    open: 'Preview guide',
+    title: 'Preview',
+    document: 'HTML guide',
+    loadingTitle: 'Preparing the preview',
+    loadingMessage:
+      'You’ll see the guide as your readers will, with masks applied.',
+    unreviewed_one:
+      '{{count}} suggestion isn’t reviewed, so it isn’t masked yet.',
+    unreviewed_other:
+      '{{count}} suggestions aren’t reviewed, so they aren’t masked yet.',
+    emptyTitle: 'Nothing to preview',
+    emptyMessage:
+      'The exported part of the recording has no steps. Add one, or change the trim.',
+  },
+  empty: {
+    title: 'No steps yet',
+    message:
+      'Add a step from any frame, or let Stepveil build the guide from the recording again.',
+  },
+  notReady: {
+    title: 'Building your guide',
+    message: 'Steps appear here as soon as the recording has been processed.',
+    failedTitle: 'The guide couldn’t be built',
+    back: 'Back to project',
+  },
+};
