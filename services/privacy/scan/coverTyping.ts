@@ -8,6 +8,9 @@ import {TIME_PADDING_MS} from '../tracking/trace';
 /** The shared area that separates a value in a field from one on the neighbouring line. */
 const MIN_FIELD_OVERLAP_RATIO = 0.4;
 
+/** How long a key's highlight can show before or after its character. */
+const KEY_HIGHLIGHT_MS = 150;
+
 function isInField(rect: Rect, fieldRect: Rect): boolean {
   return (
     getArea(intersectRects(rect, fieldRect)) >
@@ -26,28 +29,35 @@ async function coverTyping(
 ): Promise<Mask> {
   const fieldEntries: TimedRect[] = [];
   const keyboardEntries: TimedRect[] = [];
-  for (const {atMs, endMs, targetRect, keyboardRect} of textEntries) {
-    const range = {
-      startMs: atMs - TIME_PADDING_MS,
-      endMs: endMs + TIME_PADDING_MS,
-    };
-    if (!targetRect || !areRangesOverlapping(mask, {startMs: atMs, endMs})) {
+  for (const {
+    atMs,
+    endMs,
+    targetRect,
+    typedRect = targetRect,
+    keyboardRect,
+  } of textEntries) {
+    const range = {startMs: atMs, endMs};
+    if (!typedRect || !areRangesOverlapping(mask, range)) {
       continue;
     }
     const firstEntry = mask.track.find(
       entry =>
-        areRangesOverlapping(entry, {startMs: atMs, endMs}) &&
-        isInField(entry.rect, targetRect),
+        areRangesOverlapping(entry, range) && isInField(entry.rect, typedRect),
     );
     if (firstEntry) {
+      // Text that is centred, formatted or scrolled moves with each key, but stays in `typedRect`.
       fieldEntries.push({
-        startMs: range.startMs,
-        endMs: firstEntry.startMs,
-        rect: unionRects(firstEntry.rect, targetRect),
+        startMs: atMs - TIME_PADDING_MS,
+        endMs,
+        rect: unionRects(firstEntry.rect, typedRect),
       });
     }
     if (firstEntry && keyboardRect) {
-      keyboardEntries.push({...range, rect: keyboardRect});
+      keyboardEntries.push({
+        startMs: atMs - KEY_HIGHLIGHT_MS,
+        endMs: endMs + KEY_HIGHLIGHT_MS,
+        rect: keyboardRect,
+      });
     }
   }
   if (fieldEntries.length === 0) {

@@ -31,6 +31,8 @@ const READING_CACHE_SIZE = 5;
 const BAND_MARGIN_PX = 8;
 /** Separates a band that saves work from one that is nearly the frame. */
 const MAX_BAND_AREA = 0.8;
+/** Along a line. Separates the shortest sensitive value from a caret or an icon. */
+const MIN_TEXT_CELL_COUNT = 4;
 
 /** A frame and all of its text. */
 type Reading = {
@@ -56,6 +58,7 @@ export type SampleReader = {
 
 function findNewTextBand(
   textCells: TextCells,
+  readFrame: Frame,
   grid: CellGrid,
   isSideways: boolean,
 ): Rect | undefined {
@@ -68,10 +71,11 @@ function findNewTextBand(
       (first, second) => (first % columnCount) - (second % columnCount),
     );
   }
-  const firstIndex = cellIndices.find(index => textCells.isInText(index));
-  const lastIndex = cellIndices
-    .reverse()
-    .find(index => textCells.isInText(index));
+  const isNewText = (index: number): boolean =>
+    textCells.hasNewStroke(index, readFrame) &&
+    textCells.isInRun(index, MIN_TEXT_CELL_COUNT);
+  const firstIndex = cellIndices.find(isNewText);
+  const lastIndex = cellIndices.reverse().find(isNewText);
   if (firstIndex === undefined || lastIndex === undefined) {
     return undefined;
   }
@@ -173,6 +177,7 @@ export function createSampleReader(job: ProjectJob): SampleReader {
       const grid = computeDifference(reading.frame, textCells.frame);
       const band = findNewTextBand(
         textCells,
+        reading.frame,
         grid,
         rotationDegrees % 180 !== 0,
       );

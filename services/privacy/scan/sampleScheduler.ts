@@ -2,6 +2,7 @@ import type {Project, TimeRange} from '../../../models';
 import {REDRAWN_CELL, type CellGrid} from '../../frames/cellGrid';
 import type {FrameChange} from '../../frames/frameChange';
 import type {Frame} from '../../interfaces';
+import {toPixelRect} from '../../video/rects';
 import {getRotationAt} from '../../video/rotation';
 import {createScrollMeter, getScrollMotion} from './scrollMeter';
 import {createTextCells, type TextCells} from './textCells';
@@ -11,7 +12,12 @@ const MIN_STABLE_MS = 190;
 /** Separates a pause in typing, or one phase of a caret, from the gap between two keys. */
 const MIN_PAUSE_MS = 450;
 /** The base rate, for content that never comes to rest. */
-export const MAX_SAMPLE_INTERVAL_MS = 1000;
+const MAX_SAMPLE_INTERVAL_MS = 1000;
+/** Along a line. Separates new text from a typed character, a switch or a spinner. */
+const MIN_REDRAWN_CELL_COUNT = 6;
+/** Separate the pop-ups of neighbouring keys, which are narrow and tall, from a line of text. */
+const MAX_KEY_CHANGE_PX = 56;
+const MIN_TEXT_ASPECT_RATIO = 1.5;
 
 export type SampleRequest = {
   textCells: TextCells;
@@ -29,6 +35,20 @@ export type SampleScheduler = {
 
 type Screen = Omit<SampleRequest, 'range'>;
 
+function canChangeText(
+  {changedRects, grid}: FrameChange,
+  isSideways: boolean,
+): boolean {
+  return changedRects.some(rect => {
+    const {w, h} = toPixelRect(rect, grid);
+    const [lengthPx, thicknessPx] = isSideways ? [h, w] : [w, h];
+    return (
+      lengthPx > MAX_KEY_CHANGE_PX ||
+      lengthPx >= MIN_TEXT_ASPECT_RATIO * thicknessPx
+    );
+  });
+}
+
 function hasRedrawnText(
   textCells: TextCells,
   grid: CellGrid,
@@ -37,7 +57,7 @@ function hasRedrawnText(
   const isRedrawn = (index: number): boolean =>
     grid.cells[index] >= REDRAWN_CELL && isIncluded?.(index) !== false;
   return grid.changedIndices.some(index =>
-    textCells.isInText(index, isRedrawn),
+    textCells.isInRun(index, MIN_REDRAWN_CELL_COUNT, isRedrawn),
   );
 }
 
@@ -134,10 +154,8 @@ export function createSampleScheduler({
       const {atMs} = frame;
       const {grid} = change;
       const previous = current;
-      current = createTextCells(
-        frame,
-        getRotationAt(orientationChanges, atMs) % 180 !== 0,
-      );
+      const isSideways = getRotationAt(orientationChanges, atMs) % 180 !== 0;
+      current = createTextCells(frame, isSideways);
       if (!previous) {
         cellChangeTimesMs = new Int32Array(grid.cells.length);
         return [];
@@ -145,7 +163,8 @@ export function createSampleScheduler({
       const screen = {textCells: previous, lastShownMs: atMs - 1};
       const isScrolling = getScrollMotion(change) !== undefined;
       const isTextChange =
-        hasRedrawnText(previous, grid) || hasRedrawnText(current, grid);
+        canChangeText(change, isSideways) &&
+        (hasRedrawnText(previous, grid) || hasRedrawnText(current, grid));
       const isDue = isSampleDue(previous, change, atMs, isTextChange);
       if (isDue) {
         scrollMeter.reset();

@@ -22,8 +22,11 @@ const MAX_WRAP_SLACK = 7;
 /** Separates narrow and wide letters of one font from two font sizes. */
 const MAX_CHARACTER_WIDTH_RATIO = 1.6;
 
+/** `confidence` is that of the word's line. */
+type LineWord = RecognizedWord & {confidence: number};
+
 /** `start` and `end` are offsets into the block's text. */
-export type BlockWord = RecognizedWord & {
+export type BlockWord = LineWord & {
   start: number;
   end: number;
   rowIndex: number;
@@ -33,7 +36,7 @@ export type BlockWord = RecognizedWord & {
 export type TextBlock = {text: string; words: BlockWord[]};
 
 /** Words on one baseline. `box` is in pixels of the upright screen. */
-type Row = {words: RecognizedWord[]; box: Rect; characterWidth: number};
+type Row = {words: LineWord[]; box: Rect; characterWidth: number};
 
 function continuesRow({box, characterWidth}: Row, next: Row): boolean {
   const gap = next.box.x - box.x - box.w;
@@ -116,7 +119,7 @@ export function buildTextBlocks(
 ): TextBlock[] {
   const {width, height} = rotateSize(videoSize, rotationDegrees);
 
-  function createRow(words: RecognizedWord[]): Row {
+  function createRow(words: LineWord[]): Row {
     const boxes = words.map(({rect}) =>
       mapFromRegion(rotateRect(rect, rotationDegrees), {
         x: 0,
@@ -139,7 +142,9 @@ export function buildTextBlocks(
 
   const fragments = lines
     .filter(line => line.words.length > 0)
-    .map(line => createRow(line.words));
+    .map(({words, confidence}) =>
+      createRow(words.map(word => ({...word, confidence}))),
+    );
   const rows = chainRows(fragments, 'x', continuesRow).map(chain =>
     chain.length === 1 ? chain[0] : createRow(chain.flatMap(row => row.words)),
   );

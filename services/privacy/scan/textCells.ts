@@ -3,8 +3,11 @@ import type {Frame} from '../../interfaces';
 
 /** The luma step along a line that separates a glyph's stroke from noise and gradients. */
 const MIN_STROKE_CONTRAST = 5;
-/** Separates the shortest sensitive value from a caret, a key, a spinner or an icon. */
-const MIN_RUN_CELL_COUNT = 4;
+/** Separates a stroke that a highlight or a scrim changed from one that was absent or faint. */
+const MIN_KEPT_CONTRAST_RATIO = 0.6;
+
+/** How much encoder noise changes the step between two pixels. */
+const MAX_STEP_NOISE = 7;
 
 const UNKNOWN = 0;
 const PLAIN = 1;
@@ -14,15 +17,25 @@ const STROKED = 2;
 export type TextCells = {
   frame: Frame;
   hasStroke(cellIndex: number): boolean;
-  /** Returns true when the cell is in a run of stroked cells that is as long as a short value. */
-  isInText(
+  /** Returns true when the cell has a stroke that `otherFrame` lacks. */
+  hasNewStroke(cellIndex: number, otherFrame: Frame): boolean;
+  /** Returns true when the cell is in a run of `minCellCount` stroked cells that satisfy `isIncluded`. */
+  isInRun(
     cellIndex: number,
+    minCellCount: number,
     isIncluded?: (cellIndex: number) => boolean,
   ): boolean;
 };
 
 export function listRedrawnCells({cells, changedIndices}: CellGrid): number[] {
   return changedIndices.filter(index => cells[index] >= REDRAWN_CELL);
+}
+
+function isNewStep(step: number, otherStep: number): boolean {
+  return (
+    otherStep / step < MIN_KEPT_CONTRAST_RATIO &&
+    Math.abs(step - otherStep) > MAX_STEP_NOISE
+  );
 }
 
 export function createTextCells(frame: Frame, isSideways: boolean): TextCells {
@@ -33,7 +46,7 @@ export function createTextCells(frame: Frame, isSideways: boolean): TextCells {
   const pixelStride = isSideways ? width : 1;
   const cellStride = isSideways ? columnCount : 1;
 
-  function findStroke(cellIndex: number): boolean {
+  function findStroke(cellIndex: number, otherLuma?: Uint8Array): boolean {
     const left = (cellIndex % columnCount) * CELL_SIZE_PX;
     const top = Math.floor(cellIndex / columnCount) * CELL_SIZE_PX;
     const right = Math.min(left + CELL_SIZE_PX, isSideways ? width : width - 1);
@@ -48,7 +61,11 @@ export function createTextCells(frame: Frame, isSideways: boolean): TextCells {
         index++
       ) {
         const step = luma[index + pixelStride] - luma[index];
-        if (step >= MIN_STROKE_CONTRAST || step <= -MIN_STROKE_CONTRAST) {
+        if (
+          (step >= MIN_STROKE_CONTRAST || step <= -MIN_STROKE_CONTRAST) &&
+          (!otherLuma ||
+            isNewStep(step, otherLuma[index + pixelStride] - otherLuma[index]))
+        ) {
           return true;
         }
       }
@@ -66,7 +83,9 @@ export function createTextCells(frame: Frame, isSideways: boolean): TextCells {
   return {
     frame,
     hasStroke,
-    isInText(cellIndex, isIncluded) {
+    hasNewStroke: (cellIndex, otherFrame) =>
+      hasStroke(cellIndex) && findStroke(cellIndex, otherFrame.luma),
+    isInRun(cellIndex, minCellCount, isIncluded) {
       if (isIncluded?.(cellIndex) === false || !hasStroke(cellIndex)) {
         return false;
       }
@@ -80,7 +99,7 @@ export function createTextCells(frame: Frame, isSideways: boolean): TextCells {
       ) {
         let index = cellIndex + stride;
         while (
-          cellCount < MIN_RUN_CELL_COUNT &&
+          cellCount < minCellCount &&
           index >= lineStart &&
           index < lineEnd &&
           isIncluded?.(index) !== false &&
@@ -90,7 +109,7 @@ export function createTextCells(frame: Frame, isSideways: boolean): TextCells {
           index += stride;
         }
       }
-      return cellCount === MIN_RUN_CELL_COUNT;
+      return cellCount === minCellCount;
     },
   };
 }

@@ -1,7 +1,7 @@
-import {minBy} from 'es-toolkit';
-import type {Point, Rect} from '../../../models';
+import {uniqBy} from 'es-toolkit';
+import type {Rect} from '../../../models';
 import {unionRects} from '../../video/rects';
-import type {ContentState} from './locateContent';
+import {MIN_SPEED, type ContentState} from './locateContent';
 import {
   getPlacedBox,
   shiftPlacement,
@@ -10,13 +10,13 @@ import {
 } from './template';
 import type {Transition} from './transition';
 
-/** In pixels per step. Separates moving content from the rounding of a position. */
-const MIN_SPEED = 0.25;
 /** How much faster than in the previous step an eased animation can move. */
 const MAX_ACCELERATION_RATIO = 2;
 /** How many levels a fading dialog or screen can zoom in one step. */
 const ZOOM_LEVELS_PER_STEP = 3;
 const MAX_ZOOM_LEVEL_COUNT = 6;
+/** Separates the shift that a zoom about the frame's centre causes from a slide. */
+const MAX_SHIFT_PER_ZOOM_LEVEL_PX = 3;
 
 export type CoverEstimate = {
   /** The most likely position. */
@@ -25,66 +25,87 @@ export type CoverEstimate = {
   boxes: Rect[];
 };
 
-function findContinuingShift(
-  velocity: Point,
-  shifts: Point[],
-): Point | undefined {
-  const isVertical = Math.abs(velocity.y) > Math.abs(velocity.x);
-  return minBy(
-    shifts.filter(
-      shift => (isVertical ? shift.y * velocity.y : shift.x * velocity.x) > 0,
-    ),
-    shift => Math.hypot(shift.x - velocity.x, shift.y - velocity.y),
-  );
+/** Returns the row of `box`, from `box` to the edge of the frame that `headingX` points to. */
+function extendToEdge(box: Rect, headingX: number, frameWidth: number): Rect {
+  return unionRects(box, {...box, x: headingX < 0 ? 0 : frameWidth, w: 0});
 }
 
-/** Returns the area that content may sweep in the `lostStepCount`th step without a match. */
-export function estimateCover(
+/** A list scrolls as one layer, so its shift carries the content. Without one, the speed is a guess. */
+function estimateVerticalCover(
   {template, placement, velocity}: ContentState,
+  {shifts}: Transition,
+): CoverEstimate {
+  const shift = shifts.find(({y}) => y * velocity.y > 0);
+  const nextPlacement = shiftPlacement(placement, shift ?? velocity);
+  const sweptPlacements = shift
+    ? [nextPlacement]
+    : [
+        placement,
+        shiftPlacement(placement, {
+          x: 0,
+          y: MAX_ACCELERATION_RATIO * velocity.y,
+        }),
+      ];
+  return {
+    placement: nextPlacement,
+    boxes: [
+      sweptPlacements
+        .map(position => getPlacedBox(template, position))
+        .reduce(unionRects),
+    ],
+  };
+}
+
+/** Content that was at rest may be fading with a zoom, or starting to follow any of the shifts. */
+function estimateRestingCover(
+  {template, placement}: ContentState,
   {shifts, to}: Transition,
   lostStepCount: number,
 ): CoverEstimate {
-  const getSweptBox = (placements: Placement[]): Rect =>
-    placements
-      .map(position => getPlacedBox(template, position))
-      .reduce(unionRects);
-  const isMoving = Math.hypot(velocity.x, velocity.y) >= MIN_SPEED;
-  if (isMoving && velocity.zoomLevel === 0) {
-    const shift = findContinuingShift(velocity, shifts);
-    const nextPlacement = shiftPlacement(placement, shift ?? velocity);
-    const farthestPlacement = shiftPlacement(placement, {
-      x: MAX_ACCELERATION_RATIO * velocity.x,
-      y: MAX_ACCELERATION_RATIO * velocity.y,
-    });
-    // A list scrolls as one layer, while the two screens of a push move at different speeds.
-    const isScrolling = shift !== undefined && shift.x === 0;
-    return {
-      placement: nextPlacement,
-      boxes: [
-        getSweptBox(
-          isScrolling
-            ? [nextPlacement]
-            : [placement, nextPlacement, farthestPlacement],
-        ),
-      ],
-    };
-  }
   const levelCount = Math.min(
     ZOOM_LEVELS_PER_STEP * lostStepCount,
     MAX_ZOOM_LEVEL_COUNT,
   );
   const frameCenter = {x: to.width / 2, y: to.height / 2};
+  const zoomedBox = [-levelCount, levelCount]
+    .map(count =>
+      getPlacedBox(template, zoomPlacement(placement, count, frameCenter)),
+    )
+    .reduce(unionRects);
+  const shiftedBoxes = uniqBy(shifts, shift => shift.x === 0).map(shift =>
+    shift.x === 0
+      ? getPlacedBox(template, shiftPlacement(placement, shift))
+      : extendToEdge(getPlacedBox(template, placement), shift.x, to.width),
+  );
+  return {placement, boxes: [zoomedBox, ...shiftedBoxes]};
+}
+
+/** Returns the area that content may sweep in the `lostStepCount`th step without a match. */
+export function estimateCover(
+  state: ContentState,
+  transition: Transition,
+  lostStepCount: number,
+): CoverEstimate {
+  const {template, placement, velocity} = state;
+  const speed = Math.hypot(velocity.x, velocity.y);
+  if (
+    speed <
+    MIN_SPEED + MAX_SHIFT_PER_ZOOM_LEVEL_PX * Math.abs(velocity.zoomLevel)
+  ) {
+    return estimateRestingCover(state, transition, lostStepCount);
+  }
+  if (Math.abs(velocity.y) > Math.abs(velocity.x)) {
+    return estimateVerticalCover(state, transition);
+  }
+  // The two screens of a push move at different speeds, and the content can be on either.
   return {
-    placement,
+    placement: shiftPlacement(placement, velocity),
     boxes: [
-      getSweptBox(
-        [-levelCount, levelCount].map(count =>
-          zoomPlacement(placement, count, frameCenter),
-        ),
+      extendToEdge(
+        getPlacedBox(template, state.matchedPlacement),
+        velocity.x,
+        transition.to.width,
       ),
-      ...shifts
-        .slice(0, 1)
-        .map(shift => getSweptBox([shiftPlacement(placement, shift)])),
     ],
   };
 }

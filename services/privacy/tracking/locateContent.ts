@@ -19,17 +19,19 @@ import type {TemplateFeatures} from './templateFeatures';
 import type {Transition} from './transition';
 
 /** Separates the content, at any subpixel phase, from other text. */
-const STRONG_SCORE = 0.8;
+const STRONG_SCORE = 0.87;
 /** Separates faded or blurred content at a plausible position from most other text. */
-const WEAK_SCORE = 0.62;
+const WEAK_SCORE = 0.72;
 /** A part has fewer pixels than the whole, so it reaches a higher score by chance. */
-const PART_SCORE = 0.82;
+const PART_SCORE = 0.9;
 /** Decides between similar rows of a list in favour of the one that moved with the list. */
 const MAIN_SHIFT_BONUS = 0.1;
 /** How much the subpixel phase changes the score of the same content. */
-const PHASE_SCORE_RANGE = 0.12;
+const PHASE_SCORE_RANGE = 0.08;
 /** Separates the error of a prediction from a different position. */
 const POSITION_TOLERANCE_PX = 2;
+/** In pixels per step. Separates moving content from the rounding of a position. */
+export const MIN_SPEED = 0.75;
 const REFINED_CANDIDATE_COUNT = 2;
 /** Dialogs and fade-through transitions zoom by up to this many levels between two frames. */
 const ZOOM_LEVEL_COUNTS = [-4, -3, -2, -1, 1, 2, 3, 4];
@@ -46,6 +48,8 @@ export type ContentState = {
   template: Template;
   features: TemplateFeatures;
   placement: Placement;
+  /** The last placement at which the content matched. */
+  matchedPlacement: Placement;
   /** The change of `placement` in the previous transition. */
   velocity: Placement;
 };
@@ -75,16 +79,31 @@ function predictPlacements(
   );
 }
 
-/** Moving content is not searched against its direction, where similar rows of a list enter. */
+/** Moving content neither reverses nor turns at once; a match there is a similar row of a list. */
+function isReachable(
+  {placement, velocity}: ContentState,
+  candidate: Point,
+): boolean {
+  const speed = Math.hypot(velocity.x, velocity.y);
+  const distance = getDistance(placement, candidate);
+  const progress =
+    ((candidate.x - placement.x) * velocity.x +
+      (candidate.y - placement.y) * velocity.y) /
+    speed;
+  return (
+    speed < MIN_SPEED ||
+    velocity.zoomLevel !== 0 ||
+    distance - progress <= 2 * POSITION_TOLERANCE_PX
+  );
+}
+
 function searchPlacements(
-  {features, placement, velocity}: ContentState,
+  {features, placement}: ContentState,
   frame: Frame,
 ): Placement[] {
   const frameCenter = {x: frame.width / 2, y: frame.height / 2};
   return [
-    ...HEADINGS.filter(
-      ({x, y}) => x * velocity.x + y * velocity.y > -POSITION_TOLERANCE_PX,
-    ).flatMap(heading =>
+    ...HEADINGS.flatMap(heading =>
       searchAxis(features.probes, frame, placement, heading),
     ),
     ...ZOOM_LEVEL_COUNTS.map(levelCount =>
@@ -103,7 +122,8 @@ function isOtherContent(
     const origin = shiftPlacement(match.placement, {x: -x, y: -y});
     return (
       getDistance(origin, placement) > POSITION_TOLERANCE_PX &&
-      computeCorrelation(template, from, origin) >
+      refineMatch(template, from, scorePlacement(template, from, origin))
+        .score >
         match.score - PHASE_SCORE_RANGE
     );
   });
@@ -124,9 +144,13 @@ function findBestMatch(
   const getRank = (match: Match): number =>
     match.score + (followsMainShift(match) ? MAIN_SHIFT_BONUS : 0);
   const candidates = sortBy(
-    placements.map(placement =>
-      scorePlacement(template, transition.to, placement),
-    ),
+    placements
+      .filter(
+        placement =>
+          getDistance(placement, mainPlacement) === 0 ||
+          isReachable(state, placement),
+      )
+      .map(placement => scorePlacement(template, transition.to, placement)),
     [match => -getRank(match)],
   );
   const matches: Match[] = [];
@@ -179,7 +203,10 @@ export function locateContent(
     ),
     ({score}) => score,
   );
-  if (partMatch && partMatch.score >= EXACT_SCORE) {
+  if (
+    partMatch?.placement === state.placement &&
+    partMatch.score >= EXACT_SCORE
+  ) {
     return {placement: partMatch.placement, isCertain: true};
   }
   const searchedMatch = isSearchEnabled

@@ -16,7 +16,9 @@ import type {Probe} from './templateFeatures';
 export const EXACT_SCORE = 0.95;
 /** Separates a placement near the content from one that no refinement brings there. */
 const MIN_REFINABLE_SCORE = 0.25;
-const MAX_REFINEMENT_COUNT = 6;
+const MAX_REFINEMENT_COUNT = 8;
+/** Separates a zoom from the gain in score that resampling alone can give. */
+const MIN_ZOOM_GAIN = 0.015;
 /** Bounds the size of a patch, at about 2.2 times the template on each side. */
 const MAX_ZOOM_LEVEL = 40;
 const HALF_PIXEL_SHIFTS: Point[] = [
@@ -52,11 +54,14 @@ export function refineMatch(
   match: Match,
 ): Match {
   let best = match;
-  const findBetterMatch = (placements: Placement[]): Match | undefined =>
+  const findBetterMatch = (
+    placements: Placement[],
+    minGain = 0,
+  ): Match | undefined =>
     maxBy(
       placements
         .map(placement => scorePlacement(template, frame, placement))
-        .filter(({score}) => score > best.score),
+        .filter(({score}) => score > best.score + minGain),
       ({score}) => score,
     );
   for (
@@ -74,6 +79,7 @@ export function refineMatch(
       ) ??
       findBetterMatch(
         [-1, 1].map(levelCount => zoomPlacement(placement, levelCount, center)),
+        MIN_ZOOM_GAIN,
       );
     if (!betterMatch) {
       break;
@@ -110,7 +116,13 @@ export function searchAxis(
       const index = offsets[probe] + distance * stride;
       // Outside the frame the product is NaN, which disagrees.
       surplus +=
-        (luma[index + 1] - luma[index - 1]) * signs[probe] > 1 ? 1 : -1;
+        (luma[index + 2] +
+          2 * (luma[index + 1] - luma[index - 1]) -
+          luma[index - 2]) *
+          signs[probe] >
+        2
+          ? 1
+          : -1;
     }
     if (surplus > 0) {
       candidates.push({distance, surplus});

@@ -2,8 +2,8 @@ import {range, sortBy} from 'es-toolkit';
 import type {Point, Rect} from '../../../models';
 import type {Template} from './template';
 
-/** The luma step between neighbouring pixels that separates a glyph's edge from noise. */
-const MIN_EDGE_CONTRAST = 4;
+/** In smoothed values. Separates a glyph's edge from noise. */
+const MIN_EDGE_GRADIENT = 16;
 /** About five characters. */
 const SEGMENT_WIDTH_PX = 16;
 /** Separate a row or a segment of text from a plain shape, which matches in many places. */
@@ -23,23 +23,24 @@ export type TemplateFeatures = {
 };
 
 export function extractFeatures({
-  frame,
+  source,
   box,
   rowStep,
 }: Template): TemplateFeatures {
-  const {luma, width} = frame;
+  const {values, width} = source;
   const edges: Probe[] = [];
   const parts: Rect[] = [];
-  for (let y = 0; y < box.h; y += rowStep) {
+  for (let y = 0; y < box.h - 1; y += rowStep) {
     const previousEdgeCount = edges.length;
     for (let x = 1; x < box.w - 1; x++) {
-      const index = (box.y + y) * width + box.x + x;
-      if (Math.abs(luma[index + 1] - luma[index]) >= MIN_EDGE_CONTRAST) {
-        edges.push({x, y, gradient: luma[index + 1] - luma[index - 1]});
+      const index = (y + 1) * width + x + 1;
+      const gradient = values[index + 1] - values[index - 1];
+      if (Math.abs(gradient) >= MIN_EDGE_GRADIENT) {
+        edges.push({x, y, gradient});
       }
     }
     if (edges.length - previousEdgeCount >= MIN_ROW_EDGE_COUNT) {
-      parts.push({x: 0, y, w: box.w, h: 1});
+      parts.push({x: 0, y, w: box.w, h: 2});
     }
   }
   const segmentCount = Math.floor(box.w / SEGMENT_WIDTH_PX);

@@ -27,7 +27,7 @@ export const TIME_PADDING_MS = 250;
 /** Separates the steps of one animation from a screen at rest. */
 const MAX_ANIMATION_GAP_MS = 200;
 /** Separates the rest of a transition from an animation that continues without the content. */
-const MAX_LOST_STEP_COUNT = 8;
+const MAX_LOST_STEP_COUNT = 12;
 /** The position error of a weak match. */
 const UNCERTAINTY_PX = 1;
 const AT_REST: Placement = {x: 0, y: 0, zoomLevel: 0};
@@ -50,8 +50,9 @@ export type Trace = ContentState & {
   direction: Direction;
   /** `target.rects`, normalized to the template's box. */
   relativeRects: Rect[];
-  /** The last placement at which the content matched. */
-  matchedPlacement: Placement;
+
+  /** A change outside this box cannot involve the content. */
+  watchedBox: Rect;
   keyframes: Keyframe[];
   changedAtMs: number;
   lostStepCount: number;
@@ -59,7 +60,7 @@ export type Trace = ContentState & {
 };
 
 function toFrameRect({template, target}: Trace, box: Rect): Rect {
-  const rect = toNormalizedRect(box, template.frame);
+  const rect = toNormalizedRect(box, template.frameSize);
   return target.isSideways ? transposeRect(rect) : rect;
 }
 
@@ -110,6 +111,7 @@ export function startTraces(frame: Frame, target: Target): [Trace, Trace] {
       placement,
       relativeRects: boxes.map(box => mapToRegion(box, template.box)),
       matchedPlacement: placement,
+      watchedBox: template.box,
       velocity: AT_REST,
       keyframes: [],
       changedAtMs: frame.atMs,
@@ -150,8 +152,11 @@ export function advanceTrace(trace: Trace, frameTransition: Transition): void {
     endTrace(trace, atMs);
     return;
   }
-  const box = getPlacedBox(trace.template, trace.placement);
-  if (!changedRects.some(rect => getArea(intersectRects(rect, box)) > 0)) {
+  if (
+    !changedRects.some(
+      rect => getArea(intersectRects(rect, trace.watchedBox)) > 0,
+    )
+  ) {
     return;
   }
   if (wasAtRest) {
@@ -162,6 +167,7 @@ export function advanceTrace(trace: Trace, frameTransition: Transition): void {
   if (location) {
     moveTrace(trace, location.placement);
     trace.matchedPlacement = location.placement;
+    trace.watchedBox = getPlacedBox(trace.template, location.placement);
     trace.lostStepCount = 0;
     (location.isCertain ? addKeyframe : addUncertainKeyframe)(
       trace,
@@ -176,6 +182,7 @@ export function advanceTrace(trace: Trace, frameTransition: Transition): void {
       trace.lostStepCount,
     );
     moveTrace(trace, placement);
+    trace.watchedBox = boxes[0];
     addUncertainKeyframe(trace, atMs, [...getContentBoxes(trace), ...boxes]);
   }
 }
