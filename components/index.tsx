@@ -11,9 +11,19 @@ import {useState, type ReactElement} from 'react';
 import {Portal, useTheme} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {darkTheme, lightTheme} from '../stylesheets';
+import {ExportScreen} from './export';
+import {ProblemReportScreen} from './export/problemReport';
 import {PromptProvider, SnackbarProvider} from './generic';
 import {ModalBackground} from './generic/overlays/ModalBackground';
-import {GuidePreviewScreen} from './guideEditor/preview/GuidePreviewScreen';
+import {
+  AddStepScreen,
+  ChangeFrameScreen,
+  GuideEditorScreen,
+  GuidePreviewScreen,
+  HighlightEditorScreen,
+  ScreenshotViewerScreen,
+  StepEditorScreen,
+} from './guideEditor';
 import {TabBar} from './navigation/TabBar';
 import {useNotificationRouting} from './navigation/useNotificationRouting';
 import {PrivacyReviewScreen} from './privacyReview';
@@ -61,6 +71,14 @@ function StackNavigator(): ReactElement {
         component={PrivacyReviewScreen}
         options={{gestureEnabled: false}}
       />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="ProblemReport" component={ProblemReportScreen} />
+      <Stack.Screen
+        name="GuideEditor"
+        component={GuideEditorScreen}
+        options={{fullScreenGestureEnabled: false}}
+      />
+      <Stack.Screen name="StepEditor" component={StepEditorScreen} />
       <Stack.Screen
         name="PrivacyStatement"
         component={PrivacyStatementScreen}
@@ -73,6 +91,16 @@ function StackNavigator(): ReactElement {
           animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
           gestureEnabled: false,
         }}>
+        <Stack.Screen name="AddStep" component={AddStepScreen} />
+        <Stack.Screen name="ChangeFrame" component={ChangeFrameScreen} />
+        <Stack.Screen
+          name="HighlightEditor"
+          component={HighlightEditorScreen}
+        />
+        <Stack.Screen
+          name="ScreenshotViewer"
+          component={ScreenshotViewerScreen}
+        />
         <Stack.Screen name="GuidePreview" component={GuidePreviewScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -10,13 +10,22 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+export type StepParams = {projectId: string; stepId: string};
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProjectDetail: {projectId: string};
-  GuideEditor: {projectId: string};
+  /** `activeStepId` is the step that the list scrolls to and the storyboard edits. */
+  GuideEditor: {projectId: string; activeStepId?: string};
+  StepEditor: StepParams;
+  AddStep: {projectId: string; initialTimeMs?: number};
+  ChangeFrame: StepParams;
+  HighlightEditor: StepParams;
+  ScreenshotViewer: StepParams;
   GuidePreview: {projectId: string};
   PrivacyReview: {projectId: string};
   Export: {projectId: string};
+  ProblemReport: {projectId: string};
   PrivacyStatement: undefined;
   Licenses: undefined;
   LicenseText: {libraryName: string; textIndex: number};

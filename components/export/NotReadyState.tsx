@@ -1,0 +1,63 @@
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Project} from '../../models';
+import {
+  Button,
+  describeError,
+  EmptyState,
+  ErrorState,
+  ProgressBar,
+  useProcessingProgress,
+  useRootNavigation,
+} from '../generic';
+
+type NotReadyStateProps = {project: Project; isVideoMissing: boolean};
+
+/** Replaces the form while no export can start. Past exports stay available below it. */
+export function NotReadyState({
+  project,
+  isVideoMissing,
+}: NotReadyStateProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useRootNavigation();
+  const progress = useProcessingProgress(project.id);
+  const {title, remedy} = describeError('export/not-ready');
+  const backButton = (
+    <Button
+      label={t('privacyReview.notReady.back')}
+      variant="tonal"
+      onPress={() => navigation.popTo('ProjectDetail', {projectId: project.id})}
+    />
+  );
+
+  if (isVideoMissing) {
+    return (
+      <ErrorState code="video/missing" isInline>
+        {backButton}
+      </ErrorState>
+    );
+  }
+  if (project.status === 'failed') {
+    return (
+      <EmptyState
+        icon={ShieldAlert}
+        tone="error"
+        title={title}
+        message={describeError(project.errorCode).message}
+        isInline>
+        {backButton}
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon={ScanSearch} title={title} message={remedy} isInline>
+      <ProgressBar
+        fraction={progress?.totalFraction}
+        label={t('privacyReview.notReady.title')}
+      />
+      {backButton}
+    </EmptyState>
+  );
+}

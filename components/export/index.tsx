@@ -1,0 +1,127 @@
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import type {ExportRecord, Project} from '../../models';
+import {
+  NoticeStrip,
+  ProjectGuard,
+  Screen,
+  SectionLabel,
+  useColumnStyle,
+  useElementSize,
+} from '../generic';
+import {useIsVideoMissing} from '../player';
+import type {RootScreenProps} from '../routes';
+import {ExportProgressBar, StartExportBar} from './ExportBars';
+import {ExportForm} from './form/ExportForm';
+import {useExportSelection} from './form/useExportSelection';
+import {NotReadyState} from './NotReadyState';
+import {PastExportRow} from './pastExports/PastExportRow';
+import {usePastExportActions} from './pastExports/usePastExportActions';
+import {useExportCompletion} from './useExportCompletion';
+import {
+  useExportProgress,
+  useExportReview,
+  usePastExports,
+} from './useExportData';
+import {useStartExport} from './useStartExport';
+
+/** Lets the last row scroll above the snackbar that reports its failure. */
+const SNACKBAR_CLEARANCE = 56;
+
+function ExportContent({project}: {project: Project}): ReactElement {
+  const {t} = useTranslation();
+  const columnStyle = useColumnStyle();
+  const listRef = useRef<FlatList<ExportRecord>>(null);
+  const [formSize, handleFormLayout] = useElementSize();
+  const review = useExportReview(project.id);
+  const records = usePastExports(project.id);
+  const progress = useExportProgress(project.id);
+  const isVideoMissing = useIsVideoMissing(project);
+  const isReady = review.readiness === 'ready' && !isVideoMissing;
+  const canExport = isReady && !progress;
+  const [selection, updateSelection] = useExportSelection(review);
+  const {startExport, retryExport} = useStartExport(
+    project.id,
+    updateSelection,
+  );
+  const actions = usePastExportActions(
+    project.id,
+    canExport ? startExport : undefined,
+  );
+
+  useExportCompletion(project.id, {
+    onEnd: () =>
+      listRef.current?.scrollToOffset({offset: formSize?.height ?? 0}),
+    onSuccess: actions.shareNewExports,
+  });
+
+  const footer = progress ? (
+    <ExportProgressBar progress={progress} records={records} />
+  ) : (
+    isReady && (
+      <StartExportBar
+        projectId={project.id}
+        formatCount={selection.formats.length}
+        canPreview={review.stepCount > 0}
+        onStart={() => startExport(selection)}
+      />
+    )
+  );
+
+  return (
+    <Screen title={t('exportScreen.title')} footer={footer}>
+      <NoticeStrip message={t('common.detectionWarning')} />
+      <FlatList
+        ref={listRef}
+        data={records}
+        contentContainerStyle={columnStyle}
+        ListHeaderComponent={
+          <>
+            <View onLayout={handleFormLayout}>
+              {isReady ? (
+                <ExportForm
+                  project={project}
+                  review={review}
+                  selection={selection}
+                  isDisabled={!canExport}
+                  onChange={updateSelection}
+                />
+              ) : (
+                <NotReadyState
+                  project={project}
+                  isVideoMissing={isVideoMissing}
+                />
+              )}
+            </View>
+            {records.length > 0 && (
+              <SectionLabel>{t('exportScreen.past.title')}</SectionLabel>
+            )}
+          </>
+        }
+        renderItem={({item}) => (
+          <PastExportRow
+            record={item}
+            actions={actions}
+            onRetry={canExport ? retryExport : undefined}
+          />
+        )}
+        ListFooterComponent={
+          records.length > 0 ? <View style={styles.snackbarClearance} /> : null
+        }
+      />
+    </Screen>
+  );
+}
+
+export function ExportScreen({route}: RootScreenProps<'Export'>): ReactElement {
+  return (
+    <ProjectGuard projectId={route.params.projectId}>
+      {project => <ExportContent project={project} />}
+    </ProjectGuard>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbarClearance: {height: SNACKBAR_CLEARANCE},
+});
