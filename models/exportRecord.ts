@@ -38,6 +38,7 @@ export const exportRecordSchema = z.object({
   createdAt: z.iso.datetime(),
   status: z.enum(['queued', 'running', 'done', 'failed']),
   errorCode: z.enum(ERROR_CODES).optional(),
+  errorMessage: z.string().optional(),
 });
 
 export type ExportRecord = z.infer<typeof exportRecordSchema>;

@@ -1,4 +1,4 @@
-import {sumBy, uniqBy} from 'es-toolkit';
+import {sortBy, sumBy, uniqBy} from 'es-toolkit';
 import {
   AppError,
   isDirectoryFormat,
@@ -23,6 +23,15 @@ export type ExportFiles = {
   deleteExport(projectId: string, exportId: string): Promise<void>;
 };
 
+function hasAllFiles(
+  {format, sizeBytes}: ExportRecord,
+  entries: FileEntry[],
+): boolean {
+  return isDirectoryFormat(format)
+    ? sumBy(entries, entry => entry.sizeBytes) >= sizeBytes
+    : entries.length > 0;
+}
+
 function throwShareError(error: unknown): never {
   throw toAppError(error, 'share/failed');
 }
@@ -34,30 +43,21 @@ export function createExportFiles(
   const runShareOnce = createSingleFlight<void>();
   const runSaveOnce = createSingleFlight<boolean>();
 
-  /** Returns the files of a done export. When any is missing, it fails the export and returns none. */
-  async function verifyFiles(record: ExportRecord): Promise<FileEntry[]> {
-    const {projectId, id} = record;
-    const directory = getExportDirectory(projectId, id);
-    const entries = await files.listFiles(directory);
-    if (sumBy(entries, entry => entry.sizeBytes) === record.sizeBytes) {
-      return entries.sort((first, second) =>
-        first.name < second.name ? -1 : 1,
-      );
-    }
-    await files.deletePath(directory);
-    records.markFailed(projectId, [id], 'export/file-missing');
-    return [];
-  }
-
+  /** Returns the export's files by name. When one is missing, it fails the export and rejects. */
   async function requireFiles(record: ExportRecord): Promise<FileEntry[]> {
-    const entries = record.status === 'done' ? await verifyFiles(record) : [];
-    if (entries.length === 0) {
-      throw new AppError(
-        'export/file-missing',
-        `export ${record.id} lacks a file`,
-      );
+    const {projectId, id, status} = record;
+    const entries = await files.listFiles(getExportDirectory(projectId, id));
+    if (status === 'done' && hasAllFiles(record, entries)) {
+      return sortBy(entries, ['name']);
     }
-    return entries;
+    const error = new AppError(
+      'export/file-missing',
+      `export ${id} lacks a file`,
+    );
+    if (status === 'done') {
+      records.markFailed(projectId, [id], error);
+    }
+    throw error;
   }
 
   async function saveRecord(record: ExportRecord): Promise<boolean> {
@@ -78,7 +78,7 @@ export function createExportFiles(
       const doneRecords = records
         .listRecords(projectId)
         .filter(({status}) => status === 'done');
-      await Promise.all(doneRecords.map(verifyFiles));
+      await Promise.allSettled(doneRecords.map(requireFiles));
     },
     shareExports: (projectId, exportIds) =>
       runShareOnce(exportIds.join(), async () => {

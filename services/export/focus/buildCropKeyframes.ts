@@ -20,7 +20,7 @@ import {planCrops} from './planCrops';
 export type FocusTarget = Pick<FocusKeyframe, 'atMs' | 'rect'>;
 
 /** The top speed of the crop's centre in any direction, in source widths per second. */
-export const MAX_PAN_SPEED = 0.2;
+const MAX_PAN_SPEED = 0.2;
 
 /** The top rate at which the crop's width changes, in the same unit. Faster zooms look like cuts. */
 const MAX_ZOOM_SPEED = 0.7;

@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import {AppError, toAppError, type ExportRecord} from '../../../models';
+import type {ExportRecord} from '../../../models';
 import type {ProjectJob} from '../../jobs/projectJob';
 import {createSerialQueue} from '../../jobs/serialQueue';
 import type {NotificationService} from '../../notifications/notificationService';
@@ -13,7 +13,7 @@ import {
 import {addProgressEntry, type ExportProgressStore} from './exportProgress';
 import {isUnfinished, type ExportRecords} from './exportRecords';
 import {runBatch} from './runBatch';
-import {getExportErrorCode} from './runExport';
+import {toExportError} from './runExport';
 
 export type ExportQueue = {
   progress: ExportProgressStore;
@@ -100,7 +100,7 @@ export function createExportQueue(
         records.markFailed(
           projectId,
           unfinishedIds,
-          await getExportErrorCode(error, deviceInfo),
+          await toExportError(error, deviceInfo),
         );
       }
     } finally {
@@ -126,10 +126,7 @@ export function createExportQueue(
       try {
         records.putRecords(request.projectId, queuedRecords);
       } catch (error) {
-        throw new AppError(
-          await getExportErrorCode(error, deviceInfo),
-          toAppError(error).message,
-        );
+        throw await toExportError(error, deviceInfo);
       }
       return context.jobs.runJob(request.projectId, 'export', job =>
         runRequest(job, request, review, queuedRecords),

@@ -1,6 +1,6 @@
 import {omit} from 'es-toolkit';
 import {createStore} from 'zustand/vanilla';
-import {AppError, type ErrorCode, type ExportRecord} from '../../../models';
+import {AppError, type ExportRecord} from '../../../models';
 import type {Unsubscribe} from '../../interfaces';
 import type {ServiceContext} from '../../serviceContext';
 
@@ -16,11 +16,7 @@ export type ExportRecords = {
   /** Adds `records`, or replaces those with the same id. Throws, and changes nothing, when the write fails. */
   putRecords(projectId: string, records: ExportRecord[]): void;
   /** Takes effect in memory even when the write fails, so that no status is stuck. */
-  markFailed(
-    projectId: string,
-    exportIds: string[],
-    errorCode: ErrorCode,
-  ): void;
+  markFailed(projectId: string, exportIds: string[], error: AppError): void;
   /** Takes effect in memory even when the write fails. */
   removeRecords(projectId: string, exportIds: string[]): void;
   listUnfinishedProjectIds(): Promise<string[]>;
@@ -97,12 +93,19 @@ export function createExportRecords({
       );
       saveList(projectId, [...recordsById.values()]);
     },
-    markFailed: (projectId, exportIds, errorCode) =>
+    markFailed: (projectId, exportIds, {code, message}) =>
       saveListOrKeepInMemory(
         projectId,
         listRecords(projectId).map(record =>
           exportIds.includes(record.id)
-            ? {...record, status: 'failed', errorCode, path: '', sizeBytes: 0}
+            ? {
+                ...record,
+                status: 'failed',
+                errorCode: code,
+                errorMessage: message,
+                path: '',
+                sizeBytes: 0,
+              }
             : record,
         ),
       ),

@@ -1,3 +1,4 @@
+import {AppError} from '../../../models';
 import type {ServiceContext} from '../../serviceContext';
 import {EXPORTS_DIRECTORY, getExportDirectory} from '../../storage/paths';
 import {isUnfinished, type ExportRecords} from './exportRecords';
@@ -17,7 +18,11 @@ async function failUnfinishedExports(
         storage.files.deletePath(getExportDirectory(projectId, exportId)),
       ),
     );
-    records.markFailed(projectId, exportIds, 'job/interrupted');
+    records.markFailed(
+      projectId,
+      exportIds,
+      new AppError('job/interrupted', 'the process ended during the export'),
+    );
   }
 }
 

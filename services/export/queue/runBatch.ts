@@ -6,7 +6,7 @@ import {readExportSource, type ExportOptions} from '../content/exportSource';
 import {createExportRenderer} from '../formats/exportRenderer';
 import {createWorkTracker} from '../formats/workPlan';
 import type {ExportRecords} from './exportRecords';
-import {getExportErrorCode, runExport} from './runExport';
+import {runExport, toExportError} from './runExport';
 
 /** The exports that one request asked for. */
 export type ExportBatch = {
@@ -34,11 +34,8 @@ export async function runBatch(
         await runExport(renderer, records, record);
       } catch (error) {
         throwIfAborted(job.signal);
-        const errorCode = await getExportErrorCode(
-          error,
-          job.platform.deviceInfo,
-        );
-        records.markFailed(record.projectId, [record.id], errorCode);
+        const exportError = await toExportError(error, job.platform.deviceInfo);
+        records.markFailed(record.projectId, [record.id], exportError);
       }
       tracker.finishFormat(record.format);
     }

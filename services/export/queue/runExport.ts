@@ -3,7 +3,6 @@ import {
   AppError,
   containsVideo,
   toAppError,
-  type ErrorCode,
   type ExportFormat,
   type ExportRecord,
 } from '../../../models';
@@ -21,16 +20,16 @@ import type {ExportRecords} from './exportRecords';
 const RESERVED_BYTES = 50e6;
 
 /** Encoders and the PDF and ZIP libraries report a full volume under codes of their own. */
-export async function getExportErrorCode(
+export async function toExportError(
   error: unknown,
   deviceInfo: DeviceInfo,
-): Promise<ErrorCode> {
-  const {code} = toAppError(error, 'export/failed');
+): Promise<AppError> {
+  const {code, message} = toAppError(error, 'export/failed');
   const freeBytes = await deviceInfo.getFreeBytes().catch(() => Infinity);
-  return code === 'storage/full' ||
-    (code === 'export/failed' && freeBytes < RESERVED_BYTES)
-    ? 'export/storage-full'
-    : code;
+  const isStorageFull =
+    code === 'storage/full' ||
+    (code === 'export/failed' && freeBytes < RESERVED_BYTES);
+  return new AppError(isStorageFull ? 'export/storage-full' : code, message);
 }
 
 async function assertCanWrite(

@@ -1,4 +1,4 @@
-import {sum, sumBy} from 'es-toolkit';
+import {memoize, sum, sumBy} from 'es-toolkit';
 
 /** Upper bounds of the advance in em, for Inter Bold and the usual fallback fonts. The first match applies. */
 const ADVANCES_EM: [RegExp, number][] = [
@@ -16,12 +16,11 @@ const ADVANCES_EM: [RegExp, number][] = [
 /** Emoji and other symbols. */
 const DEFAULT_ADVANCE_EM = 1.4;
 
-function getAdvanceEm(character: string): number {
-  return (
+const getAdvanceEm = memoize(
+  (character: string): number =>
     ADVANCES_EM.find(([pattern]) => pattern.test(character))?.[1] ??
-    DEFAULT_ADVANCE_EM
-  );
-}
+    DEFAULT_ADVANCE_EM,
+);
 
 function countWrappedLines(paragraph: string, lineWidthEm: number): number {
   let lineCount = 1;
