@@ -5,8 +5,7 @@ import {formatBytes} from '../../translation/formatters';
 // Constructing an Intl formatter takes milliseconds on Android, too long for a list row.
 const getFormats = memoize((languageTag: string) => ({
   time: new Intl.DateTimeFormat(languageTag, {
-    hour: 'numeric',
-    minute: '2-digit',
+    timeStyle: 'short',
   }),
   day: new Intl.DateTimeFormat(languageTag, {day: 'numeric', month: 'short'}),
   dayWithYear: new Intl.DateTimeFormat(languageTag, {

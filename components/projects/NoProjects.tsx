@@ -8,6 +8,7 @@ import {
   Button,
   EmptyState,
   Icon,
+  useInbox,
   useIsShortWindow,
   useOpenTab,
 } from '../generic';
@@ -17,11 +18,25 @@ export function NoProjects(): ReactElement {
   const {t} = useTranslation();
   const openTab = useOpenTab();
   const isShortWindow = useIsShortWindow();
+  const hasBroadcasts = Boolean(useInbox().data?.broadcasts.length);
+  const illustration = !isShortWindow && <GuideIllustration />;
+  if (hasBroadcasts) {
+    return (
+      <View style={styles.centered}>
+        <EmptyState
+          isInline
+          illustration={illustration}
+          title={t('projects.empty.pendingTitle')}
+          message={t('projects.empty.pendingMessage')}
+        />
+      </View>
+    );
+  }
   return (
     <View style={styles.centered}>
       <EmptyState
         isInline
-        illustration={!isShortWindow && <GuideIllustration />}
+        illustration={illustration}
         title={t('projects.empty.title')}
         message={t('projects.empty.message')}>
         <Button

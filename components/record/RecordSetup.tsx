@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {toAppError, type ErrorCode} from '../../models';
 import type {CaptureAvailability} from '../../services/interfaces';
 import {PAGE_PADDING} from '../../stylesheets';
@@ -83,6 +83,11 @@ export function RecordSetup({availability}: RecordSetupProps): ReactElement {
         <SectionLabel>{t('record.narrationHeading')}</SectionLabel>
         <SwitchRow
           title={t('record.microphoneNarration')}
+          subtitle={
+            isMicrophoneEnabled && Platform.OS === 'ios'
+              ? t('record.broadcast.microphoneIos')
+              : undefined
+          }
           isOn={isMicrophoneEnabled}
           onChange={setMicrophoneEnabled}
         />

@@ -1,14 +1,13 @@
-import {createHash} from 'node:crypto';
 import {
   cpSync,
   existsSync,
   mkdirSync,
   mkdtempSync,
   readdirSync,
-  readFileSync,
   renameSync,
   rmSync,
 } from 'node:fs';
+import {copyFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {startServices, type AppServices} from '../../services';
 import {PROJECTS_DIRECTORY} from '../../services/storage/paths';
@@ -25,7 +24,9 @@ import {getSampleVideoPath, readSampleTranscript} from '../samples';
 /** The app's services over a preview data directory, running in Node. */
 export type Workspace = {services: AppServices; fakes: FakePlatform};
 
-const MODELS_DIRECTORY = join(__dirname, '../../models');
+/** The video that a recording or a broadcast made in Node yields. */
+const RECORDED_SAMPLE_NAME = 'bank-account-ios';
+
 const CACHE_DIRECTORY = join(__dirname, '../../build/processed-samples');
 
 export async function openWorkspace(
@@ -35,16 +36,27 @@ export async function openWorkspace(
   const fakes = createDesktopPlatform(dataDirectory, {
     state,
     adapters: {keyValueStore: openWorkspaceStore(dataDirectory)},
+    writeRecording: outputPath =>
+      copyFile(getSampleVideoPath(RECORDED_SAMPLE_NAME), outputPath),
   });
   return {fakes, services: await startServices(fakes.platform)};
 }
 
-function computeModelsHash(): string {
-  const hash = createHash('sha256');
-  readdirSync(MODELS_DIRECTORY).forEach(name =>
-    hash.update(readFileSync(join(MODELS_DIRECTORY, name))),
-  );
-  return hash.digest('hex').slice(0, 8);
+/** False for a missing directory, and for records that a changed model no longer accepts. */
+async function isReadable(dataDirectory: string): Promise<boolean> {
+  if (!existsSync(dataDirectory)) {
+    return false;
+  }
+  const {projects, steps, masks, interactions, transcriptSegments} = (
+    await openWorkspace(dataDirectory)
+  ).services.storage;
+  return projects
+    .listProjects()
+    .some(({id}) =>
+      [steps, masks, interactions, transcriptSegments].every(
+        list => list.countCorruptRecords(id) === 0,
+      ),
+    );
 }
 
 async function processSample(
@@ -65,15 +77,13 @@ async function processSample(
   }
 }
 
-/** Returns a data directory that holds the processed sample. It is cached until a model changes. */
+/** Returns a data directory that holds the processed sample. It is cached between runs. */
 async function ensureProcessedSample(sampleName: string): Promise<string> {
-  const directory = join(
-    CACHE_DIRECTORY,
-    `${sampleName}-${computeModelsHash()}`,
-  );
-  if (existsSync(directory)) {
+  const directory = join(CACHE_DIRECTORY, sampleName);
+  if (await isReadable(directory)) {
     return directory;
   }
+  rmSync(directory, {recursive: true, force: true});
   console.log(`Processing sample ${sampleName}`);
   mkdirSync(CACHE_DIRECTORY, {recursive: true});
   const partialDirectory = mkdtempSync(`${directory}-partial-`);

@@ -1,4 +1,10 @@
-import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import App from '../../App';
 import {loadServices} from '../../components/startup/loadServices';
@@ -23,6 +29,21 @@ export type RenderAppOptions = FakePlatformOptions & {
   /** Runs after the services have started and before the first render. */
   seedData?(services: AppServices, fakes: FakePlatform): unknown;
 };
+
+const launchedApps: {fakes: FakePlatform; services: AppServices}[] = [];
+
+// Work that a test leaves running would slow the next test, or outlive the environment.
+afterEach(async () => {
+  cleanup();
+  for (const {fakes, services} of launchedApps.splice(0)) {
+    fakes.state.behaviors = {};
+    await Promise.all(
+      services.storage.projects
+        .listProjects()
+        .map(({id}) => services.jobs.cancelJobs(id)),
+    );
+  }
+});
 
 /** Presses the element with `role` and `name` once it exists and is enabled. */
 export async function pressByRole(role: string, name: string | RegExp) {
@@ -49,6 +70,7 @@ export async function renderApp({
   // Services start once per platform object, so a copy makes this render a new launch.
   const platform = {...fakes.platform};
   const services = await loadServices(platform);
+  launchedApps.push({fakes, services});
   await seedData?.(services, fakes);
   render(
     <App platform={platform} components={{...testComponents, ...components}} />,

@@ -58,7 +58,10 @@ export function Button({
         isSmall && styles.smallButton,
         isExpanded && styles.expanded,
         isDisabled && styles.disabled,
-        background && {backgroundColor: colors[background]},
+        background && [
+          styles.filledButton,
+          {backgroundColor: colors[background]},
+        ],
         style,
       ]}>
       <View style={styles.content}>
@@ -95,6 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   smallButton: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12},
+  filledButton: {minWidth: 80},
   expanded: {flexGrow: 1},
   disabled: {opacity: DISABLED_OPACITY},
   content: {

@@ -133,7 +133,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: PAGE_PADDING,
     paddingVertical: 10,
   },
-  compactContent: {paddingVertical: 6},
+  compactContent: {minHeight: 50, paddingVertical: 5},
   contentBeforeActions: {paddingRight: 4},
   disabled: {opacity: DISABLED_OPACITY},
   text: {flex: 1},

@@ -5,36 +5,40 @@ import type {JobKind} from '../../../services/jobs/jobRunner';
 import type {ProcessingProgress} from '../../../services/processing/progress';
 import {useServices} from './contexts';
 
-/** Mirrors the entry `id` of a service's progress store into the query `[queryName, id]`. */
-export function useProgressQuery<Progress>(
+/** Mirrors one item's progress in a service's store into the query `[queryName, id]`. */
+export function useProgressQuery<State, Progress>(
   queryName: string,
-  store: StoreApi<Record<string, Progress | undefined>>,
+  store: StoreApi<State>,
   id: string,
+  selectProgress: (state: State, id: string) => Progress | undefined,
 ): Progress | undefined {
   const queryClient = useQueryClient();
   // The wrapper object exists because query data cannot be undefined.
   const {data} = useQuery({
     queryKey: [queryName, id],
     queryFn: skipToken,
-    initialData: {progress: store.getState()[id]},
+    initialData: {progress: selectProgress(store.getState(), id)},
     gcTime: 0,
   });
 
   useEffect(() => {
-    function publishProgress(): void {
+    function publishProgress(state: State): void {
       queryClient.setQueryData([queryName, id], {
-        progress: store.getState()[id],
+        progress: selectProgress(state, id),
       });
     }
-    publishProgress();
-    return store.subscribe((state, previousState) => {
-      if (state[id] !== previousState[id]) {
-        publishProgress();
-      }
-    });
-  }, [queryClient, queryName, store, id]);
+    publishProgress(store.getState());
+    return store.subscribe(publishProgress);
+  }, [queryClient, queryName, store, id, selectProgress]);
 
   return data?.progress;
+}
+
+function selectProjectProgress(
+  progressByProjectId: Record<string, ProcessingProgress | undefined>,
+  projectId: string,
+): ProcessingProgress | undefined {
+  return progressByProjectId[projectId];
 }
 
 /** Undefined while the project is queued or not processing. */
@@ -45,6 +49,7 @@ export function useProcessingProgress(
     'processingProgress',
     useServices().processing.progress,
     projectId,
+    selectProjectProgress,
   );
 }
 

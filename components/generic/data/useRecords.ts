@@ -1,6 +1,5 @@
 import {useSyncExternalStore} from 'react';
 import type {
-  ExportRecord,
   Mask,
   Project,
   Settings,
@@ -38,10 +37,6 @@ export function useTranscriptSegments(projectId: string): TranscriptSegment[] {
   return useStoredValue(storage =>
     storage.transcriptSegments.listRecords(projectId),
   );
-}
-
-export function useExportRecords(projectId: string): ExportRecord[] {
-  return useStoredValue(storage => storage.exports.listRecords(projectId));
 }
 
 export function useSettings(): Settings {

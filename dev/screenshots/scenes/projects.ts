@@ -56,7 +56,7 @@ export const scenes: Scene[] = [
       await openTab('projects');
       await page
         .getByTestId('project-row')
-        .first()
+        .last()
         .evaluate(row => row.scrollIntoView());
     },
   },

@@ -38,12 +38,7 @@ export const scenes: Scene[] = [
   {
     name: 'record-screen-busy',
     state: {captureAvailability: 'busy'},
-    async showState(app) {
-      await openRecord(app);
-      await app.page
-        .getByText(app.t('record.broadcast.question'))
-        .scrollIntoViewIfNeeded();
-    },
+    showState: openRecord,
   },
   {
     name: 'record-language',

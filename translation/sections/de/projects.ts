@@ -4,6 +4,9 @@ export default {
     message:
       'Nimm deinen Bildschirm einmal auf und erhalte eine Anleitung, die Privates verbirgt.',
     privacyNote: 'Alles bleibt auf diesem Gerät',
+    pendingTitle: 'Gleich geht’s zur ersten Anleitung',
+    pendingMessage:
+      'Importiere eine Aufnahme und Stepveil macht daraus Schritte.',
   },
   search: {
     placeholder: 'Titel und Schritte suchen',

@@ -42,6 +42,8 @@ export default {
     stopIos: 'Tippe zum Stoppen oben auf die rote Anzeige.',
     stopAndroid: 'Stoppe die Aufnahme über ihre Benachrichtigung.',
     comeBack: 'Importiere die Aufnahme danach unter „Projekte“.',
+    microphoneIos:
+      'Tippe bei einer anderen App im Dialog zusätzlich auf „Mikrofon“.',
   },
   interrupted: {
     title: 'Deine letzte Aufnahme endete vorzeitig',

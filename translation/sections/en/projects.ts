@@ -4,6 +4,8 @@ export default {
     message:
       'Record your screen once and get a step-by-step guide with private details hidden.',
     privacyNote: 'Everything stays on this device',
+    pendingTitle: 'Your first guide is one tap away',
+    pendingMessage: 'Import a recording and Stepveil turns it into steps.',
   },
   search: {
     placeholder: 'Search titles and steps',

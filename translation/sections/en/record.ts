@@ -43,6 +43,8 @@ export default {
     stopIos: 'To stop, tap the red indicator at the top of the screen.',
     stopAndroid: 'To stop, open your notifications and tap Stop.',
     comeBack: 'Come back to Projects and import the recording.',
+    microphoneIos:
+      'For another app, also tap Microphone in the dialog that opens.',
   },
   interrupted: {
     title: 'Your last recording stopped early',

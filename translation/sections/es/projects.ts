@@ -4,6 +4,8 @@ export default {
     message:
       'Graba la pantalla una vez y obtén una guía paso a paso con los datos privados ocultos.',
     privacyNote: 'Todo se queda en este dispositivo',
+    pendingTitle: 'Tu primera guía está a un toque',
+    pendingMessage: 'Importa una grabación y Stepveil la convertirá en pasos.',
   },
   search: {
     placeholder: 'Buscar títulos y pasos',

@@ -43,6 +43,8 @@ export default {
     stopIos: 'Para detener, toca el indicador rojo de la parte superior.',
     stopAndroid: 'Detén la grabación desde su notificación.',
     comeBack: 'Vuelve a Proyectos e importa la grabación.',
+    microphoneIos:
+      'Para otra app, toca también Micrófono en el diálogo que se abre.',
   },
   interrupted: {
     title: 'Tu última grabación terminó antes de tiempo',

@@ -4,6 +4,9 @@ export default {
     message:
       'Enregistrez votre écran une fois et obtenez un guide pas à pas qui masque vos informations privées.',
     privacyNote: 'Tout reste sur cet appareil',
+    pendingTitle: 'Votre premier guide est à portée de main',
+    pendingMessage:
+      'Importez un enregistrement et Stepveil le transforme en étapes.',
   },
   search: {
     placeholder: 'Rechercher titres et étapes',

@@ -43,6 +43,8 @@ export default {
     stopIos: 'Pour arrêter, touchez l’indicateur rouge en haut de l’écran.',
     stopAndroid: 'Arrêtez l’enregistrement depuis sa notification.',
     comeBack: 'Revenez dans Projets et importez l’enregistrement.',
+    microphoneIos:
+      'Pour une autre app, touchez aussi Micro dans la fenêtre qui s’ouvre.',
   },
   interrupted: {
     title: 'Votre dernier enregistrement s’est arrêté plus tôt',

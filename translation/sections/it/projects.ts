@@ -4,6 +4,9 @@ export default {
     message:
       'Registra lo schermo una volta e ottieni una guida passo passo con i dati privati nascosti.',
     privacyNote: 'Tutto resta su questo dispositivo',
+    pendingTitle: 'La tua prima guida è a un tocco',
+    pendingMessage:
+      'Importa una registrazione e Stepveil la trasforma in passaggi.',
   },
   search: {
     placeholder: 'Cerca titoli e passaggi',

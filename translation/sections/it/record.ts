@@ -42,6 +42,8 @@ export default {
     stopIos: 'Per interrompere, tocca l’indicatore rosso in alto.',
     stopAndroid: 'Interrompi la registrazione dalla sua notifica.',
     comeBack: 'Torna in Progetti e importa la registrazione.',
+    microphoneIos:
+      'Per un’altra app, tocca anche Microfono nella finestra che si apre.',
   },
   interrupted: {
     title: 'L’ultima registrazione è terminata in anticipo',

@@ -4,6 +4,8 @@ export default {
     message:
       'Neem je scherm één keer op en krijg een stapsgewijze handleiding met verborgen privégegevens.',
     privacyNote: 'Alles blijft op dit apparaat',
+    pendingTitle: 'Nog één tik tot je eerste handleiding',
+    pendingMessage: 'Importeer een opname en Stepveil maakt er stappen van.',
   },
   search: {
     placeholder: 'Zoek in titels en stappen',

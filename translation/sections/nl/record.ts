@@ -43,6 +43,8 @@ export default {
     stopIos: 'Tik op de rode indicator bovenaan om te stoppen.',
     stopAndroid: 'Stop de opname via de melding.',
     comeBack: 'Ga terug naar Projecten en importeer de opname.',
+    microphoneIos:
+      'Tik bij een andere app ook op Microfoon in het venster dat opent.',
   },
   interrupted: {
     title: 'Je laatste opname is eerder gestopt',
