@@ -10,6 +10,7 @@ export const interactionSchema = z.object({
   /** The first stable frame after the action. */
   endMs: timeMsSchema,
   kind: z.enum(['tap', 'scroll', 'screenChange', 'textEntry']),
+  /** Where the finger was; for a `textEntry`, the caret before the first key. */
   x: z.number(),
   y: z.number(),
   confidence: z.number(),

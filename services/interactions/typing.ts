@@ -141,7 +141,7 @@ export function findTextEntry(
     viewport,
     startMs: burst.firstFrame.atMs,
     endMs: findLastEditMs(line, burst.lastFrame.atMs),
-    point: getCenter(line.rect),
+    point: getCenter(line.firstCaretRect),
     confidence: CONFIDENCE.observed,
     targetRect: findFieldBounds(burst.frameBefore, viewport, line.rect),
     keyboardRect: findKeyboardRect(burst, line),

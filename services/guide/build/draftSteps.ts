@@ -1,0 +1,92 @@
+import type {Interaction} from '../../../models';
+import {containsPoint, getCenter} from '../../video/rects';
+import {draftInteraction} from './draftInteraction';
+import type {ReadScreen} from './screens';
+import type {StepDraft} from './stepDraft';
+
+function getLabel({action}: StepDraft): string | undefined {
+  if (action.type === 'tap') {
+    return action.target.label ?? action.target.neighborLabel;
+  }
+  return action.type === 'textEntry' ? action.label : undefined;
+}
+
+/** A scroll is named after the control that is used next, and a tap on a field after that field. */
+function nameAfterNextStep(draft: StepDraft, next: StepDraft): StepDraft {
+  const {action, focusRect} = draft;
+  const label = getLabel(next);
+  if (action.type === 'scroll' && label) {
+    return {...draft, action: {...action, label}, focusRect: next.focusRect};
+  }
+  const isSameField =
+    next.action.type === 'textEntry' &&
+    focusRect &&
+    next.focusRect &&
+    containsPoint(next.focusRect, getCenter(focusRect));
+  // The text at such a tap may be the field's value.
+  if (
+    action.type === 'tap' &&
+    isSameField &&
+    !draft.nextScreenTitle &&
+    action.target.label
+  ) {
+    return {
+      ...draft,
+      action: {type: 'tap', target: {rect: action.target.rect, label}},
+    };
+  }
+  return draft;
+}
+
+/** Returns both as one step when they scroll in the same direction. */
+function mergeScrolls(
+  first: StepDraft,
+  second: StepDraft,
+): StepDraft | undefined {
+  const isSameScroll =
+    first.action.type === 'scroll' &&
+    second.action.type === 'scroll' &&
+    first.action.direction === second.action.direction;
+  return isSameScroll
+    ? {
+        ...first,
+        endMs: second.endMs,
+        screenshotAtMs: second.screenshotAtMs,
+        actionTimesMs: [...first.actionTimesMs, ...second.actionTimesMs],
+      }
+    : undefined;
+}
+
+/** Returns one draft per action, in time order, and a last one for the screen at `lastFrameMs`. */
+export async function draftSteps(
+  interactions: Interaction[],
+  lastFrameMs: number,
+  readScreen: ReadScreen,
+  yieldIfDue: () => Promise<void>,
+): Promise<StepDraft[]> {
+  const getTimeBefore = (index: number): number =>
+    index < interactions.length ? interactions[index].atMs - 1 : lastFrameMs;
+  const drafts: StepDraft[] = [];
+  let screen = readScreen(getTimeBefore(0), undefined);
+  for (const [index, interaction] of interactions.entries()) {
+    await yieldIfDue();
+    const nextScreen = readScreen(getTimeBefore(index + 1), interaction);
+    const draft = draftInteraction(interaction, screen, nextScreen);
+    const previous = drafts.pop();
+    const mergedDraft = previous && mergeScrolls(previous, draft);
+    if (previous && !mergedDraft) {
+      drafts.push(nameAfterNextStep(previous, draft));
+    }
+    drafts.push(mergedDraft ?? draft);
+    screen = nextScreen;
+  }
+  drafts.push({
+    action: {type: interactions.length > 0 ? 'result' : 'view'},
+    atMs: lastFrameMs,
+    endMs: lastFrameMs,
+    actionTimesMs: [lastFrameMs],
+    screenshotAtMs: lastFrameMs,
+    screenTitle: screen.title?.text,
+  });
+  return drafts;
+}

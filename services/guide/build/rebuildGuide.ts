@@ -1,0 +1,127 @@
+import {clamp} from 'es-toolkit';
+import {
+  FULL_FRAME_RECT,
+  type Interaction,
+  type Project,
+  type Step,
+} from '../../../models';
+import {getTranslator} from '../../../translation';
+import type {ProgressListener} from '../../interfaces';
+import type {ProjectJob} from '../../jobs/projectJob';
+import {createProjectRedactor} from '../../privacy/redaction/projectRedactor';
+import {redactText} from '../../privacy/redaction/redactText';
+import {createId} from '../../storage/createId';
+import {snapToFrame} from '../../video/clock';
+import {ensureFrameImage} from '../../video/frameImages';
+import {getCenter, intersectRects} from '../../video/rects';
+import {draftSteps} from './draftSteps';
+import {replaceUnlockedSteps} from './lockedSteps';
+import {assignNarration, toInstruction} from './narration';
+import {suggestProjectTitle} from './projectTitle';
+import {createScreenReader} from './screens';
+import type {StepDraft} from './stepDraft';
+import {wordStep} from './wordStep';
+
+function toFrameTime(timeMs: number, {durationMs}: Project): number {
+  return snapToFrame(clamp(timeMs, 0, Math.max(0, durationMs - 1)));
+}
+
+async function readDrafts(
+  {storage, project, yieldIfDue}: ProjectJob,
+  interactions: Interaction[],
+): Promise<StepDraft[]> {
+  const redactor = await createProjectRedactor(storage, project.id, yieldIfDue);
+  const readScreen = createScreenReader({
+    samples: await storage.textSamples.readSamples(project.id),
+    masks: storage.masks.listRecords(project.id),
+    orientationChanges: project.orientationChanges,
+    redactText: redactor.redactText,
+  });
+  return draftSteps(
+    interactions,
+    toFrameTime(project.durationMs, project),
+    readScreen,
+    yieldIfDue,
+  );
+}
+
+async function createStep(
+  job: ProjectJob,
+  draft: StepDraft,
+  narration: string[],
+): Promise<Step> {
+  const {project} = job;
+  const text = wordStep(draft, getTranslator(project.language));
+  const instruction =
+    toInstruction(narration, project.language) || text.instruction;
+  const screenshotAtMs = toFrameTime(draft.screenshotAtMs, project);
+  return {
+    id: createId(),
+    projectId: project.id,
+    order: 0,
+    title: text.title,
+    instruction,
+    redactedInstruction: redactText(instruction),
+    atMs: draft.atMs,
+    screenshotAtMs,
+    screenshotPath: await ensureFrameImage(job, 'screenshot', screenshotAtMs),
+    focusRect: intersectRects(
+      draft.focusRect ?? FULL_FRAME_RECT,
+      FULL_FRAME_RECT,
+    ),
+    locked: false,
+    mergedFrom: [],
+    actionTimesMs: draft.actionTimesMs,
+  };
+}
+
+/** Moves each tap without a visible press to the control that the screen text identified. */
+function locateTaps(
+  interactions: Interaction[],
+  drafts: StepDraft[],
+): Interaction[] {
+  const focusRectsByTime = new Map(
+    drafts.map(draft => [draft.atMs, draft.focusRect]),
+  );
+  return interactions.map(interaction => {
+    const focusRect = focusRectsByTime.get(interaction.atMs);
+    return interaction.kind === 'tap' && !interaction.targetRect && focusRect
+      ? {...interaction, ...getCenter(focusRect)}
+      : interaction;
+  });
+}
+
+/** Replaces the project's unlocked steps with steps generated from its stored analysis, and suggests its title. */
+export async function rebuildGuide(
+  job: ProjectJob,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const {storage, project, yieldIfDue} = job;
+  const interactions = storage.interactions.listRecords(project.id);
+  const drafts = await readDrafts(job, interactions);
+  const narrations = await assignNarration(
+    drafts,
+    storage.transcriptSegments.listRecords(project.id),
+    yieldIfDue,
+  );
+  const generatedSteps: Step[] = [];
+  for (const [index, draft] of drafts.entries()) {
+    generatedSteps.push(await createStep(job, draft, narrations[index]));
+    onProgress((index + 1) / drafts.length);
+  }
+  await yieldIfDue();
+
+  // The user may have edited a step or the title in the meantime, so both are read again.
+  storage.steps.saveRecords(
+    project.id,
+    replaceUnlockedSteps(storage.steps.listRecords(project.id), generatedSteps),
+  );
+  storage.interactions.saveRecords(
+    project.id,
+    locateTaps(interactions, drafts),
+  );
+  const title = suggestProjectTitle(drafts, getTranslator(project.language));
+  if (title && !storage.projects.getProject(project.id).isTitleEdited) {
+    storage.projects.updateProject(project.id, {title});
+  }
+}

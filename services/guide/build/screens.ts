@@ -1,0 +1,117 @@
+import type {
+  Interaction,
+  Mask,
+  OrientationChange,
+  RotationDegrees,
+  TextSample,
+} from '../../../models';
+import {getComparisonKey} from '../../privacy/detection';
+import {findPartitionIndex} from '../../privacy/detection/textRanges';
+import {getMaskRectsAt} from '../../privacy/review/maskRegions';
+import {getRotationAt, rotateRect} from '../../video/rotation';
+import {containsTime} from '../../video/timeRanges';
+import {isInSameRow, isOverlapping} from './layout';
+import {splitIntoPhrases, type Phrase} from './phrases';
+import {findScreenTitle} from './screenTitle';
+import {createTypedValues} from './typedValues';
+
+/** Separates a sample of a screen that has almost settled from a sample of an earlier screen. */
+const MAX_SETTLING_MS = 300;
+
+/** The text of a stable screen. */
+export type Screen = {
+  rotationDegrees: RotationDegrees;
+  phrases: Phrase[];
+  /** Always quotable. */
+  title?: Phrase;
+  /** False for misread, sensitive and typed text. */
+  isQuotable(phrase: Phrase): boolean;
+};
+
+export type ScreenSources = {
+  /** Sorted by time. */
+  samples: TextSample[];
+  masks: Mask[];
+  orientationChanges: OrientationChange[];
+  redactText(text: string): string;
+};
+
+/** Returns the screen at `timeMs`, which `previous` led to. Call it in time order: it learns the typed values on the way. */
+export type ReadScreen = (
+  timeMs: number,
+  previous: Interaction | undefined,
+) => Screen;
+
+function findSample(
+  samples: TextSample[],
+  timeMs: number,
+  previous: Interaction | undefined,
+): TextSample | undefined {
+  const sample: TextSample | undefined =
+    samples[findPartitionIndex(samples, ({startMs}) => startMs <= timeMs) - 1];
+  const isOutdated =
+    sample && previous && sample.endMs < previous.endMs - MAX_SETTLING_MS;
+  return isOutdated ? undefined : sample;
+}
+
+export function createScreenReader({
+  samples,
+  masks,
+  orientationChanges,
+  redactText,
+}: ScreenSources): ReadScreen {
+  const typedValues = createTypedValues();
+
+  /** A wrapped or misread value matches no pattern, but it lies under the mask of that value. */
+  function isPartOfMaskedValue(
+    {text, rect}: Phrase,
+    timeMs: number,
+    rotationDegrees: RotationDegrees,
+  ): boolean {
+    return masks.some(
+      mask =>
+        containsTime(mask, timeMs) &&
+        getComparisonKey(mask.matchedText).includes(getComparisonKey(text)) &&
+        getMaskRectsAt(mask, timeMs).some(maskRect =>
+          isOverlapping(rotateRect(maskRect, rotationDegrees), rect),
+        ),
+    );
+  }
+
+  function isRedacted({text, lineText}: Phrase): boolean {
+    return (
+      text.includes('@') ||
+      !redactText(lineText).includes(text) ||
+      redactText(`“${text}”`) !== `“${text}”`
+    );
+  }
+
+  return (timeMs, previous) => {
+    const rotationDegrees = getRotationAt(orientationChanges, timeMs);
+    const sample = findSample(samples, timeMs, previous);
+    const phrases =
+      sample?.lines.flatMap(line => splitIntoPhrases(line, rotationDegrees)) ??
+      [];
+    if (previous?.typedRect) {
+      const typedRect = rotateRect(previous.typedRect, rotationDegrees);
+      phrases
+        .filter(
+          ({rect}) =>
+            isOverlapping(rect, typedRect) && isInSameRow(rect, typedRect),
+        )
+        .forEach(({text}) => typedValues.addValue(text, timeMs));
+    }
+    const isQuotable = (phrase: Phrase): boolean =>
+      phrase.isLegible &&
+      !typedValues.isRepeatedIn(phrase.text, timeMs) &&
+      !isRedacted(phrase) &&
+      !isPartOfMaskedValue(phrase, sample?.atMs ?? timeMs, rotationDegrees);
+    const title = findScreenTitle(phrases);
+    return {
+      rotationDegrees,
+      phrases,
+      isQuotable,
+      title: title && isQuotable(title) ? title : undefined,
+    };
+  };
+}
