@@ -154,7 +154,7 @@ export function EditableRect({
   );
 }
 
-const HANDLE_OFFSET_PT = -HANDLE_SIZE_PT / 2;
+const HANDLE_OFFSET_PT = -HANDLE_SIZE_PT / 2 - BORDER_WIDTH_PT;
 
 const CORNER_STYLES = [
   {left: HANDLE_OFFSET_PT, top: HANDLE_OFFSET_PT},
@@ -167,7 +167,7 @@ const styles = StyleSheet.create({
   box: {position: 'absolute'},
   border: {
     ...StyleSheet.absoluteFill,
-    margin: -BORDER_WIDTH_PT / 2,
+    margin: -BORDER_WIDTH_PT,
     borderWidth: BORDER_WIDTH_PT,
     borderRadius: 2,
   },

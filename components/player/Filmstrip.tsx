@@ -58,7 +58,10 @@ export function Filmstrip({project, width}: FilmstripProps): ReactElement {
           ((sampleIndex + 0.5) / SAMPLE_COUNT) * project.durationMs,
         );
         return (
-          <View key={sampleIndex} style={[styles.tile, {height: tileHeight}]}>
+          <View
+            key={sampleIndex}
+            testID="filmstrip-tile"
+            style={[styles.tile, {height: tileHeight}]}>
             <FilmstripTile projectId={project.id} atMs={atMs} />
           </View>
         );

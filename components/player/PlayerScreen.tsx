@@ -3,11 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {PAGE_PADDING, radii} from '../../stylesheets';
 import {Screen, useIsShortWindow} from '../generic';
+import {ModeFooter} from './ModeFooter';
 import {playerColors} from './playerColors';
 import {usePanelLayout} from './usePanelLayout';
 
 type PlayerScreenProps = ComponentProps<typeof Screen> & {
   banner?: ReactNode;
+  /** Identifies the current set of footer buttons, on a screen that has several. */
+  mode?: string;
   player: ReactNode;
   /** The player's share of the height, 0–1, while it is above `children`. */
   playerHeightRatio: number;
@@ -19,6 +22,7 @@ const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 /** A screen with a fixed player above or beside its content. Rotation remounts neither. */
 export function PlayerScreen({
   banner,
+  mode,
   player,
   playerHeightRatio,
   footer,
@@ -27,9 +31,10 @@ export function PlayerScreen({
 }: PlayerScreenProps): ReactElement {
   const {isBesidePlayer: isBeside, width} = usePanelLayout();
   const margin = useIsShortWindow() ? 4 : PAGE_PADDING;
+  const modeFooter = <ModeFooter mode={mode}>{footer}</ModeFooter>;
 
   return (
-    <Screen {...screenProps} footer={!isBeside && footer}>
+    <Screen {...screenProps} footer={!isBeside && footer && modeFooter}>
       {banner}
       <View style={[styles.split, isBeside && styles.row]}>
         <View
@@ -48,7 +53,7 @@ export function PlayerScreen({
           {children}
           {isBeside && (
             <SafeAreaInsetsContext value={NO_INSETS}>
-              {footer}
+              {modeFooter}
             </SafeAreaInsetsContext>
           )}
         </View>

@@ -1,38 +1,55 @@
 import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {radii} from '../../stylesheets';
 import {usePlatformComponents} from '../generic';
 import {usePlaybackState, type Playback} from './usePlayback';
 import type {Viewport} from './useViewport';
+import {useZoomStyle} from './useZoomStyle';
 
 type VideoFrameProps = {uri: string; playback: Playback; viewport: Viewport};
 
-/** The platform's player, laid out at `fittedBox` and transformed to `frameBox`. */
+/** Each action centers the middle of one edge of the stage. */
+const PAN_ACTIONS = [
+  {name: 'moveUp', x: 0.5, y: 0},
+  {name: 'moveDown', x: 0.5, y: 1},
+  {name: 'moveLeft', x: 0, y: 0.5},
+  {name: 'moveRight', x: 1, y: 0.5},
+] as const;
+
+/** The platform's player, at the viewport's position and zoom. */
 export function VideoFrame({
   uri,
   playback,
-  viewport: {fittedBox, frameBox, isZoomed},
+  viewport,
 }: VideoFrameProps): ReactElement {
+  const {t} = useTranslation();
   const {VideoPlayer} = usePlatformComponents();
+  const {fittedBox, isZoomed} = viewport;
   const isPlaying = usePlaybackState(
     playback,
     state => state.isPlaying && state.status === 'ready',
   );
-  const zoomStyle = useAnimatedStyle(() => {
-    const {left, top, width, height} = frameBox.get();
-    return {
-      transform: [
-        {translateX: left - fittedBox.left + (width - fittedBox.width) / 2},
-        {translateY: top - fittedBox.top + (height - fittedBox.height) / 2},
-        {scale: width / fittedBox.width},
-      ],
-    };
-  });
+  const zoomStyle = useZoomStyle(viewport);
   useEffect(() => playback.resetStatus, [playback.resetStatus]);
 
   return (
     <Animated.View
+      accessible={isZoomed}
+      aria-label={isZoomed ? t('player.zoomedVideo') : undefined}
+      accessibilityActions={PAN_ACTIONS.map(({name}) => ({
+        name,
+        label: t(`player.rectActions.${name}`),
+      }))}
+      onAccessibilityAction={({nativeEvent}) => {
+        const action = PAN_ACTIONS.find(
+          ({name}) => name === nativeEvent.actionName,
+        );
+        if (action) {
+          viewport.centerStagePoint(action);
+        }
+      }}
       style={[
         styles.frame,
         !isZoomed && styles.roundedFrame,
@@ -45,6 +62,6 @@ export function VideoFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: {position: 'absolute', overflow: 'hidden', pointerEvents: 'none'},
+  frame: {position: 'absolute', overflow: 'hidden', pointerEvents: 'box-only'},
   roundedFrame: {borderRadius: radii.control},
 });

@@ -58,7 +58,7 @@ export function VideoStage({
         }
       });
     return isZoomable
-      ? Gesture.Race(Gesture.Simultaneous(pinchGesture, panGesture), tapGesture)
+      ? Gesture.Race(pinchGesture, panGesture, tapGesture)
       : tapGesture;
   }, [frameBox, isZoomable, onTap, panGesture, pinchGesture]);
 

@@ -12,4 +12,6 @@ export * from './useIsVideoMissing';
 export * from './usePanelLayout';
 export * from './usePlayback';
 export * from './useViewport';
+export * from './useZoomStyle';
 export * from './VideoStage';
+export * from './ZoomButton';

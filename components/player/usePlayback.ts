@@ -32,7 +32,7 @@ export type Playback = {
   pausePlayback(): void;
   /** Keeps the play state. */
   seekTo(timeMs: number): void;
-  /** Pauses and seeks without writing `positionMs`, which the calling drag owns. */
+  /** Pauses and seeks, for a drag that writes `positionMs` itself. */
   scrubTo(timeMs: number): void;
   /** Pauses and moves by `frameCount` clock frames. */
   stepFrames(frameCount: number): void;
@@ -131,7 +131,11 @@ export function usePlayback({
       pausePlayback,
       seekTo,
       scrubTo(timeMs) {
-        pausePlayback();
+        if (state.getState().isPlaying) {
+          // A progress event may have overwritten the drag's first position.
+          positionMs.set(timeMs);
+          pausePlayback();
+        }
         setTime(timeMs);
         seekPlayer();
       },

@@ -9,28 +9,29 @@ export const DRAG_THRESHOLD_PT = 2;
 
 /** Seeks on a tap or a drag over a track that starts `trackLeft` points inside the gesture's view. */
 export function useScrubGesture(
-  {durationMs, positionMs, scrubTo}: Playback,
+  {durationMs, positionMs, scrubTo, seekTo}: Playback,
   trackLeft: number,
   trackWidth: number,
 ): ComposedGesture {
   return useMemo(() => {
-    const scrubToTouch = ({x}: {x: number}): void => {
+    const getTimeAt = (x: number): number => {
       'worklet';
-      const timeMs = clampToFrame(
+      return clampToFrame(
         ((x - trackLeft) / trackWidth) * durationMs,
         durationMs,
       );
-      if (timeMs !== positionMs.get()) {
-        positionMs.set(timeMs);
-        scheduleOnRN(scrubTo, timeMs);
-      }
     };
     return Gesture.Race(
       Gesture.Pan()
         .activeOffsetX([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])
-        .onStart(scrubToTouch)
-        .onUpdate(scrubToTouch),
-      Gesture.Tap().onStart(scrubToTouch),
+        .onUpdate(({x}) => {
+          const timeMs = getTimeAt(x);
+          if (timeMs !== positionMs.get()) {
+            positionMs.set(timeMs);
+            scheduleOnRN(scrubTo, timeMs);
+          }
+        }),
+      Gesture.Tap().onStart(({x}) => scheduleOnRN(seekTo, getTimeAt(x))),
     );
-  }, [durationMs, positionMs, scrubTo, trackLeft, trackWidth]);
+  }, [durationMs, positionMs, scrubTo, seekTo, trackLeft, trackWidth]);
 }

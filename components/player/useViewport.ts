@@ -43,6 +43,8 @@ export type Viewport = {
   handleLayout(event: LayoutChangeEvent): void;
   zoomToRect(rect: Rect): void;
   resetZoom(): void;
+  /** Pans to center `point`, which is normalized to the stage. */
+  centerStagePoint(point: Point): void;
 };
 
 /** Holds the letterbox and the zoom of a `VideoStage`. */
@@ -82,29 +84,43 @@ export function useViewport(videoSize: Size): Viewport {
       zoom.set(withTiming(targetZoom, {duration: MOTION_DURATION_MS}));
       setIsZoomed(targetZoom.scale > 1);
     };
+    const pinchGesture = Gesture.Pinch()
+      .onStart(({focalX, focalY}) => setAnchor({x: focalX, y: focalY}))
+      .onUpdate(({focalX, focalY, scale, numberOfPointers}) => {
+        // When one finger lifts, the focal point jumps to the other.
+        if (numberOfPointers > 1) {
+          moveAnchor({x: focalX, y: focalY}, scale);
+        }
+      })
+      .onEnd(() => scheduleOnRN(setIsZoomed, zoom.get().scale > 1));
+    const {left, top, ...fittedSize} = getFrameBox(
+      frameSize,
+      stageSize,
+      NO_ZOOM,
+    );
 
     return {
-      fittedBox: getFrameBox(frameSize, stageSize, NO_ZOOM),
+      fittedBox: {...fittedSize, left: Math.round(left), top: Math.round(top)},
       frameBox,
       isZoomed,
       panGesture: Gesture.Pan()
         .enabled(isZoomed)
         .maxPointers(1)
+        .simultaneousWithExternalGesture(pinchGesture)
         .onStart(event => setAnchor(event))
         .onUpdate(event => moveAnchor(event, 1)),
-      pinchGesture: Gesture.Pinch()
-        .onStart(({focalX, focalY}) => setAnchor({x: focalX, y: focalY}))
-        .onUpdate(({focalX, focalY, scale, numberOfPointers}) => {
-          // When one finger lifts, the focal point jumps to the other.
-          if (numberOfPointers > 1) {
-            moveAnchor({x: focalX, y: focalY}, scale);
-          }
-        })
-        .onEnd(() => scheduleOnRN(setIsZoomed, zoom.get().scale > 1)),
+      pinchGesture,
       handleLayout,
       zoomToRect: rect =>
         animateZoom(getTargetZoom(frameSize, stageSize, rect)),
       resetZoom: () => animateZoom(NO_ZOOM),
+      centerStagePoint(point) {
+        const {x, y} = toFramePoint(
+          {x: point.x * stageSize.width, y: point.y * stageSize.height},
+          frameBox.get(),
+        );
+        animateZoom({scale: zoom.get().scale, centerX: x, centerY: y});
+      },
     };
   }, [anchor, frameBox, frameSize, handleLayout, isZoomed, stageSize, zoom]);
 }

@@ -1,20 +1,24 @@
+import {minBy} from 'es-toolkit';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Project, Rect} from '../../models';
+import type {Mask, Project, Rect} from '../../models';
+import {getMaskSeekMs} from '../../services/privacy/review/maskRegions';
 import {
   EmptyState,
   HeaderButton,
   NoticeStrip,
   useAction,
   useIsLargeText,
+  useIsShortWindow,
   useMasks,
   useServices,
 } from '../generic';
 import {
   PlayerScreen,
+  useIsVideoMissing,
   usePanelLayout,
   usePlayback,
   useViewport,
@@ -33,12 +37,24 @@ const PLAYER_HEIGHT_RATIO = 0.61;
 /** Enlarged rows need more of the height. */
 const LARGE_TEXT_PLAYER_HEIGHT_RATIO = 0.5;
 
+/** The review opens on the frame of the list's first row. */
+function getInitialTimeMs(masks: Mask[]): number {
+  const firstMask = minBy(masks, mask => mask.startMs);
+  return firstMask ? getMaskSeekMs(firstMask) : 0;
+}
+
 export function PrivacyReview({project}: {project: Project}): ReactElement {
   const {t} = useTranslation();
   const {privacy} = useServices();
-  const {isBesidePlayer} = usePanelLayout();
+  const {isBesidePlayer, isNarrow} = usePanelLayout();
+  // Where height is scarce, the warning scrolls with the list.
+  const isWarningInList = useIsShortWindow() || isNarrow;
+  const isVideoMissing = useIsVideoMissing(project);
   const masks = useMasks(project.id);
-  const playback = usePlayback({durationMs: project.durationMs});
+  const playback = usePlayback({
+    durationMs: project.durationMs,
+    initialTimeMs: getInitialTimeMs(masks),
+  });
   const viewport = useViewport(project);
   const selection = useMaskSelection(masks, playback, viewport);
   const actions = useMaskActions(project.id);
@@ -48,6 +64,7 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
     ? LARGE_TEXT_PLAYER_HEIGHT_RATIO
     : PLAYER_HEIGHT_RATIO;
   const areOptionsOpen = selection.optionsMask !== undefined;
+  const warning = <NoticeStrip message={t('common.detectionWarning')} />;
 
   const [addRegion] = useAction((rect: Rect) => {
     const mask = privacy.addManualRegion(
@@ -91,7 +108,7 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
             message={t('privacyReview.drawing.instruction')}
           />
         ) : (
-          <NoticeStrip message={t('common.detectionWarning')} />
+          !isWarningInList && warning
         )
       }
       playerHeightRatio={isDrawing ? 1 : playerHeightRatio}
@@ -106,6 +123,7 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
           onDraw={isDrawing ? addRegion : undefined}
         />
       }
+      mode={isDrawing ? 'drawing' : 'review'}
       footer={
         isDrawing ? (
           <DrawingBar
@@ -114,7 +132,10 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
           />
         ) : (
           <View aria-hidden={areOptionsOpen && !isBesidePlayer}>
-            <ReviewBar onAddRegion={startDrawing} />
+            <ReviewBar
+              canAddRegion={!isVideoMissing}
+              onAddRegion={startDrawing}
+            />
           </View>
         )
       }>
@@ -132,6 +153,7 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
             masks={masks}
             selection={selection}
             actions={actions}
+            banner={isWarningInList && warning}
             onOpenTerms={openTerms}
           />
         </View>

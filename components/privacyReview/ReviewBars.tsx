@@ -2,14 +2,20 @@ import {useIsFocused} from '@react-navigation/native';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Rect} from '../../models';
 import {ActionBar, Button, useBackHandler, useRootNavigation} from '../generic';
+
+type ReviewBarProps = {canAddRegion: boolean; onAddRegion(): void};
 
 type DrawingBarProps = {onAddRegion(rect: Rect): void; onCancel(): void};
 
 const CENTERED_REGION: Rect = {x: 0.2, y: 0.45, w: 0.6, h: 0.1};
 
-export function ReviewBar({onAddRegion}: {onAddRegion(): void}): ReactElement {
+export function ReviewBar({
+  canAddRegion,
+  onAddRegion,
+}: ReviewBarProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
 
@@ -26,7 +32,8 @@ export function ReviewBar({onAddRegion}: {onAddRegion(): void}): ReactElement {
         label={t('privacyReview.addRegion')}
         icon={SquareDashed}
         variant="tonal"
-        isExpanded
+        style={styles.firstButton}
+        isDisabled={!canAddRegion}
         onPress={onAddRegion}
       />
       <Button label={t('common.done')} isExpanded onPress={closeReview} />
@@ -58,3 +65,5 @@ export function DrawingBar({
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({firstButton: {minWidth: '49%'}});

@@ -10,14 +10,18 @@ export type MaskSelection = {
   selectedMask: Mask | undefined;
   /** The selected mask while its options are open. */
   optionsMask: Mask | undefined;
-  /** Selects `mask` and brings it into view, in time and, when zoomed, in position. */
+  /** Selects `mask` and brings it into view, in time and in position. */
   revealMask(mask: Mask): void;
   /** Selects `mask` without seeking, and opens its options. */
   openOptions(mask: Mask): void;
   /** Keeps the selection, so that the handles stay available. */
   closeOptions(): void;
+  /** Also resets a zoom that `revealMask` applied. */
   clearSelection(): void;
 };
+
+/** In a narrower frame, text is too small to read and handles are too close to grab. */
+const MIN_READABLE_FRAME_WIDTH_PT = 200;
 
 export function useMaskSelection(
   masks: Mask[],
@@ -26,6 +30,7 @@ export function useMaskSelection(
 ): MaskSelection {
   const [maskId, setMaskId] = useState<string>();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const [isAutoZoomed, setIsAutoZoomed] = useState(false);
   const selectedMask = masks.find(mask => mask.id === maskId);
   const closeOptions = useCallback(() => setAreOptionsOpen(false), []);
 
@@ -37,7 +42,13 @@ export function useMaskSelection(
       setMaskId(mask.id);
       playback.pausePlayback();
       playback.seekTo(timeMs);
-      if (viewport.isZoomed) {
+      const needsZoom =
+        !viewport.isZoomed &&
+        viewport.fittedBox.width < MIN_READABLE_FRAME_WIDTH_PT;
+      if (needsZoom) {
+        setIsAutoZoomed(true);
+      }
+      if (needsZoom || viewport.isZoomed) {
         viewport.zoomToRect(getMaskBoundsAt(mask, timeMs));
       }
     },
@@ -50,6 +61,10 @@ export function useMaskSelection(
     clearSelection() {
       setMaskId(undefined);
       closeOptions();
+      if (isAutoZoomed) {
+        setIsAutoZoomed(false);
+        viewport.resetZoom();
+      }
     },
   };
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Project} from '../../models';
-import {containsTime} from '../../services/video/timeRanges';
+import {listStepsInRange} from '../../services/export/content/guideContent';
 import {PAGE_PADDING} from '../../stylesheets';
 import {formatTimecode} from '../../translation/formatters';
 import {
@@ -23,9 +23,9 @@ type TrimBarProps = {project: Project; onDone(): void};
 export function TrimPanel({project, playback}: TrimPanelProps): ReactElement {
   const {t} = useTranslation();
   const {range, minLengthMs, onChange} = useTrimSelection(project);
-  const excludedStepCount = useSteps(project.id).filter(
-    step => !containsTime(range, step.atMs),
-  ).length;
+  const steps = useSteps(project.id);
+  const excludedStepCount =
+    steps.length - listStepsInRange(steps, range).length;
 
   return (
     <ScrollColumn contentStyle={styles.panel}>
@@ -66,7 +66,7 @@ export function TrimBar({project, onDone}: TrimBarProps): ReactElement {
       <Button
         label={t('projectDetail.trim.reset')}
         variant="tonal"
-        isExpanded
+        style={styles.firstButton}
         isDisabled={!project.trimRange}
         onPress={() => onChange({startMs: 0, endMs: project.durationMs})}
       />
@@ -76,6 +76,7 @@ export function TrimBar({project, onDone}: TrimBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  firstButton: {minWidth: '49%'},
   panel: {padding: PAGE_PADDING, gap: 8},
   summary: {
     flexDirection: 'row',

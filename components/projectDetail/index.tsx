@@ -35,6 +35,7 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
   const navigation = useRootNavigation();
   const playback = usePlayback({
     durationMs: project.durationMs,
+    initialTimeMs: project.trimRange?.startMs,
     playRange: getExportRange(project),
   });
   const [panel, setPanel] = useState<Panel>('overview');
@@ -102,6 +103,7 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
           onToggleFullScreen={() => setIsFullScreen(true)}
         />
       }
+      mode={panel}
       footer={footers[panel]}>
       {panel === 'overview' && (
         <Overview

@@ -1,9 +1,15 @@
 import type {ReactElement} from 'react';
 import {createRoot} from 'react-dom/client';
+import {TextInput} from 'react-native';
 import {Workbench} from './Workbench';
 
 /** Below this width the app fills the window; preview.css has the same breakpoint. */
 const MIN_WORKBENCH_WIDTH_PX = 900;
+
+// @gorhom/bottom-sheet calls this method, which react-native-web has only under its older name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
 
 async function createAppElement(
   parameters: URLSearchParams,

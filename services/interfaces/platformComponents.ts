@@ -5,7 +5,7 @@ export type VideoPlayerHandle = {
   seekTo(timeMs: number): void;
 };
 
-/** The player fills its parent, letterboxes the video and has no controls of its own. */
+/** The video fills the parent exactly, so the parent sets the aspect ratio. It has no controls. */
 export type VideoPlayerProps = {
   ref?: Ref<VideoPlayerHandle>;
   uri: string;

@@ -24,14 +24,20 @@ export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-/** Returns the largest size with the aspect ratio of `frameSize` that fits `stageSize`. */
-export function fitSize(frameSize: Size, stageSize: Size): Size {
+/**
+ * Scales `frameSize` to fit `stageSize`, in whole points. Layout would round a fractional
+ * size by itself, and a zoom would magnify that error between the video and its overlays.
+ */
+function fitSize(frameSize: Size, stageSize: Size): Size {
   'worklet';
   const scale = Math.min(
     stageSize.width / frameSize.width,
     stageSize.height / frameSize.height,
   );
-  return {width: frameSize.width * scale, height: frameSize.height * scale};
+  return {
+    width: Math.max(1, Math.round(frameSize.width * scale)),
+    height: Math.max(1, Math.round(frameSize.height * scale)),
+  };
 }
 
 /** Centers a frame that is smaller than the stage; a larger one leaves no gap at an edge. */

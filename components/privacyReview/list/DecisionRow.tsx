@@ -7,8 +7,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {MaskState} from '../../../models';
 import type {MaskGroup} from '../../../services/privacy/review/groupMasks';
-import {Badge, IconButton, ListRow, type ListRowProps} from '../../generic';
-import {usePanelLayout} from '../../player';
+import {
+  Badge,
+  IconButton,
+  ListRow,
+  useIsLargeText,
+  type ListRowProps,
+} from '../../generic';
 
 type DecisionRowProps = ListRowProps & {
   state: MaskGroup['state'];
@@ -34,7 +39,7 @@ export function DecisionRow({
   ...rowProps
 }: DecisionRowProps): ReactElement {
   const {t} = useTranslation();
-  const {isNarrow} = usePanelLayout();
+  const isLargeText = useIsLargeText();
 
   if (state !== 'suggested' && !isReversible) {
     const badge = (
@@ -44,8 +49,8 @@ export function DecisionRow({
       />
     );
     return (
-      <ListRow {...rowProps} trailing={!isNarrow && badge}>
-        {isNarrow && <View style={styles.stackedBadge}>{badge}</View>}
+      <ListRow {...rowProps} trailing={!isLargeText && badge}>
+        {isLargeText && <View style={styles.stackedBadge}>{badge}</View>}
       </ListRow>
     );
   }

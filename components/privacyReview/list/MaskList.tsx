@@ -1,5 +1,5 @@
 import TextSearch from 'lucide-react-native/icons/text-search';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import type {Mask} from '../../../models';
@@ -20,6 +20,8 @@ type MaskListProps = {
   masks: Mask[];
   selection: MaskSelection;
   actions: MaskActions;
+  /** Scrolls with the rows. */
+  banner: ReactNode;
   onOpenTerms(): void;
 };
 
@@ -32,6 +34,7 @@ export function MaskList({
   masks,
   selection,
   actions,
+  banner,
   onOpenTerms,
 }: MaskListProps): ReactElement {
   const {t} = useTranslation();
@@ -57,6 +60,7 @@ export function MaskList({
       openMask(group.masks[0]);
     } else if (group.valueKey === expandedValueKey) {
       setExpandedValueKey(undefined);
+      selection.clearSelection();
     } else {
       setExpandedValueKey(group.valueKey);
       selection.revealMask(group.masks[0]);
@@ -102,11 +106,14 @@ export function MaskList({
       windowSize={5}
       contentContainerStyle={useColumnStyle()}
       ListHeaderComponent={
-        <ListHeader
-          projectId={projectId}
-          groups={groups}
-          onAcceptAll={actions.acceptAllSuggestions}
-        />
+        <>
+          {banner}
+          <ListHeader
+            projectId={projectId}
+            groups={groups}
+            onAcceptAll={actions.acceptAllSuggestions}
+          />
+        </>
       }
       ListFooterComponent={
         <ListRow

@@ -77,8 +77,14 @@ export function MaskShape({
 }
 
 const outlineStyles = StyleSheet.create({
-  suggested: {borderWidth: 1.5, borderColor: playerColors.highlight},
+  suggested: {
+    margin: -1.5,
+    borderRadius: 2,
+    borderWidth: 1.5,
+    borderColor: playerColors.highlight,
+  },
   rejected: {
+    margin: -1,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: playerColors.secondaryText,

@@ -14,7 +14,7 @@ const VIDEO_STYLE: CSSProperties = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  objectFit: 'contain',
+  objectFit: 'fill',
   pointerEvents: 'none',
 };
 

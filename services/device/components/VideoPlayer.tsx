@@ -47,7 +47,7 @@ export function VideoPlayer({
       ref={videoRef}
       source={source}
       style={StyleSheet.absoluteFill}
-      resizeMode="contain"
+      resizeMode="stretch"
       // Unlike a SurfaceView, a TextureView follows its parent's transform and clipping.
       // The library ignores this property unless its patch in patches/ is applied.
       viewType={ViewType.TEXTURE}

@@ -8,6 +8,7 @@ export default {
   exitFullScreen: 'Vollbild beenden',
   zoomIn: 'Vergrößern',
   zoomOut: 'Verkleinern',
+  zoomedVideo: 'Vergrößertes Video',
   loadingVideo: 'Video wird geladen',
   reloadVideo: 'Video neu laden',
   videoUnavailable: 'Das Video ist nicht verfügbar',

@@ -43,7 +43,7 @@ export default {
     manual: 'Manuell',
   },
   drawing: {
-    instruction: 'Ziehe über den Bereich, den du verdecken willst.',
+    instruction: 'Ziehe über den privaten Bereich.',
     addCentered: 'Mittig einfügen',
   },
   follow: {

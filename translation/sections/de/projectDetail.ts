@@ -5,7 +5,7 @@ export default {
     trim: 'Kürzen',
   },
   export: 'Exportieren',
-  narrated: 'mit Sprachkommentar',
+  narrated: 'mit\u00a0Sprachkommentar',
   showStep: 'Schritt {{number}}: {{title}}',
   sentenceCount_one: '{{count}} Satz',
   sentenceCount_other: '{{count}} Sätze',

@@ -8,6 +8,7 @@ export default {
   exitFullScreen: 'Exit full screen',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  zoomedVideo: 'Zoomed video',
   loadingVideo: 'Loading video',
   reloadVideo: 'Reload video',
   videoUnavailable: 'The video isn’t available',

@@ -8,6 +8,7 @@ export default {
   exitFullScreen: 'Salir de pantalla completa',
   zoomIn: 'Ampliar',
   zoomOut: 'Reducir',
+  zoomedVideo: 'Vídeo ampliado',
   loadingVideo: 'Cargando el vídeo',
   reloadVideo: 'Volver a cargar',
   videoUnavailable: 'El vídeo no está disponible',

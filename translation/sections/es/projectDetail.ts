@@ -5,7 +5,7 @@ export default {
     trim: 'Recortar',
   },
   export: 'Exportar',
-  narrated: 'con narración',
+  narrated: 'con\u00a0narración',
   showStep: 'Paso {{number}}: {{title}}',
   sentenceCount_one: '{{count}} frase',
   sentenceCount_other: '{{count}} frases',

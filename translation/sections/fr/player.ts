@@ -8,6 +8,7 @@ export default {
   exitFullScreen: 'Quitter le plein écran',
   zoomIn: 'Zoom avant',
   zoomOut: 'Zoom arrière',
+  zoomedVideo: 'Vidéo agrandie',
   loadingVideo: 'Chargement de la vidéo',
   reloadVideo: 'Recharger la vidéo',
   videoUnavailable: 'La vidéo n’est pas disponible',

@@ -5,7 +5,7 @@ export default {
     trim: 'Raccourcir',
   },
   export: 'Exporter',
-  narrated: 'avec narration',
+  narrated: 'avec\u00a0narration',
   showStep: 'Étape {{number}}\u00a0: {{title}}',
   sentenceCount_one: '{{count}} phrase',
   sentenceCount_other: '{{count}} phrases',

@@ -8,6 +8,7 @@ export default {
   exitFullScreen: 'Esci da schermo intero',
   zoomIn: 'Ingrandisci',
   zoomOut: 'Riduci',
+  zoomedVideo: 'Video ingrandito',
   loadingVideo: 'Caricamento del video',
   reloadVideo: 'Ricarica il video',
   videoUnavailable: 'Il video non è disponibile',

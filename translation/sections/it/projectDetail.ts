@@ -5,7 +5,7 @@ export default {
     trim: 'Taglia',
   },
   export: 'Esporta',
-  narrated: 'con narrazione',
+  narrated: 'con\u00a0narrazione',
   showStep: 'Passaggio {{number}}: {{title}}',
   sentenceCount_one: '{{count}} frase',
   sentenceCount_other: '{{count}} frasi',

@@ -8,6 +8,7 @@ export default {
   exitFullScreen: 'Volledig scherm sluiten',
   zoomIn: 'Inzoomen',
   zoomOut: 'Uitzoomen',
+  zoomedVideo: 'Ingezoomde video',
   loadingVideo: 'Video laden',
   reloadVideo: 'Video opnieuw laden',
   videoUnavailable: 'De video is niet beschikbaar',

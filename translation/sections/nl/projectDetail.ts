@@ -5,7 +5,7 @@ export default {
     trim: 'Inkorten',
   },
   export: 'Exporteren',
-  narrated: 'met gesproken uitleg',
+  narrated: 'met\u00a0gesproken\u00a0uitleg',
   showStep: 'Stap {{number}}: {{title}}',
   sentenceCount_one: '{{count}} zin',
   sentenceCount_other: '{{count}} zinnen',

@@ -1,0 +1,31 @@
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+type ModeFooterProps = {mode: string | undefined; children: ReactNode};
+
+/** Separates the second tap of a double tap from a new press. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** Is inert just after `mode` changes, so that a double tap cannot press the button that replaces its target. */
+export function ModeFooter({mode, children}: ModeFooterProps): ReactElement {
+  const [settledMode, setSettledMode] = useState(mode);
+  const isInert = mode !== settledMode;
+  useEffect(() => {
+    const timeout = setTimeout(
+      () => setSettledMode(mode),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [mode]);
+
+  return (
+    <View
+      aria-hidden={isInert}
+      collapsable={false}
+      style={isInert && styles.inert}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({inert: {pointerEvents: 'box-only'}});
