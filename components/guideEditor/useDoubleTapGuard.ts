@@ -1,0 +1,25 @@
+import {useEffect, useState} from 'react';
+
+/** Separates the second tap of a double tap from a new, intended tap. */
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+/**
+ * Returns `[isGuarding, startGuard]`. Start it when a tap puts another action under the finger,
+ * and disable that action while `isGuarding`.
+ */
+export function useDoubleTapGuard(): [boolean, () => void] {
+  const [isGuarding, setIsGuarding] = useState(false);
+
+  useEffect(() => {
+    if (!isGuarding) {
+      return undefined;
+    }
+    const timeout = setTimeout(
+      () => setIsGuarding(false),
+      DOUBLE_TAP_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [isGuarding]);
+
+  return [isGuarding, () => setIsGuarding(true)];
+}
