@@ -18,9 +18,9 @@ import {createExportQueue} from './queue/exportQueue';
 import {createExportRecords} from './queue/exportRecords';
 import {recoverExports} from './queue/recoverExports';
 
-/** The answers to the review prompts. `isSoundIncluded` defaults to that of the failed export. */
+/** The answers to the review prompts. Masking and sound default to those of the failed export. */
 export type RetryOptions = Partial<
-  Pick<ExportRequest, 'isUnreviewedConfirmed' | 'isSoundIncluded'>
+  Omit<ExportRequest, 'projectId' | 'formats'>
 >;
 
 export type ExportService = ExportFiles & {
@@ -112,7 +112,7 @@ export function createExportService(
         const request = {
           projectId,
           formats: [record.format],
-          isMaskingEnabled: record.masksApplied,
+          isMaskingEnabled: options.isMaskingEnabled ?? record.masksApplied,
           isSoundIncluded: options.isSoundIncluded ?? record.isSoundIncluded,
           isUnreviewedConfirmed: options.isUnreviewedConfirmed ?? false,
         };

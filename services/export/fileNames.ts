@@ -26,10 +26,12 @@ function createSlug(text: string): string {
       .normalize('NFC')
       .toLowerCase()
       .match(/[\p{L}\p{Nd}][\p{L}\p{M}\p{Nd}]*/gu) ?? [];
-  return Array.from(words.join('-'))
-    .slice(0, MAX_SLUG_LENGTH)
-    .join('')
-    .replace(/-$/, '');
+  const characters = Array.from(words.join('-'));
+  const slug = characters.slice(0, MAX_SLUG_LENGTH).join('');
+  // A shortened slug drops its incomplete last word.
+  return characters.length > MAX_SLUG_LENGTH
+    ? slug.replace(/-[^-]*$/, '')
+    : slug;
 }
 
 /** Returns a name such as `change-your-payment-card-manual.pdf`. */

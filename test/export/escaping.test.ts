@@ -136,6 +136,10 @@ describe('file names', () => {
     ['Zahlung ändern', 'zahlung-ändern-manual.pdf'],
     ['更改付款卡', '更改付款卡-manual.pdf'],
     ['🎉', 'manual.pdf'],
+    [
+      'Change the payment card of your personal workspace',
+      'change-the-payment-card-of-your-personal-manual.pdf',
+    ],
   ])('names the manual of “%s” %s', (title, expectedName) => {
     expect(getExportFileName({title, language: 'en-US'}, 'pdf')).toBe(
       expectedName,

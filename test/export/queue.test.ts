@@ -163,6 +163,20 @@ describe('a failed format', () => {
     ]);
   });
 
+  it('is retried with the options that the user changed', async () => {
+    const {service, records} = await failZipExport();
+
+    const retriedRecords = await service.retryExport(
+      PROJECT_ID,
+      records[0].id,
+      {isMaskingEnabled: false},
+    );
+
+    expect(retriedRecords).toMatchObject([
+      {status: 'done', masksApplied: false, isSoundIncluded: true},
+    ]);
+  });
+
   it('is retried in its row, once for a double tap', async () => {
     const {service, records, listStatuses} = await failZipExport();
     const retryExport = () => service.retryExport(PROJECT_ID, records[0].id);

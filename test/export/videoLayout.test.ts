@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
 import fc from 'fast-check';
 import {VIDEO_FORMATS} from '../../models';
+import {buildLayers} from '../../services/export/video/buildRenderPlan';
 import {getVideoLayout} from '../../services/export/video/videoLayout';
 import {expectToContain, frameSizes, PROPERTY_OPTIONS} from './arbitraries';
 
@@ -37,6 +38,16 @@ it('fits a wide screen in landscape', () => {
 
   expect(focusRect).toBeUndefined();
   expect(screenRect).toEqual({x: 240, y: 0, w: 1440, h: 1080});
+});
+
+it('does not show the whole screen twice when there is no action', () => {
+  const [focusLayer] = buildLayers(
+    getVideoLayout('mp4Portrait', PHONE_SIZE),
+    PHONE_SIZE,
+    [],
+  );
+
+  expect(focusLayer.cropKeyframes).toMatchObject([{rect: {x: 0, y: 0, w: 1}}]);
 });
 
 it('keeps every picture on even pixels inside the canvas', () => {

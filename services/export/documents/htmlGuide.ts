@@ -30,7 +30,7 @@ footer { justify-content: center; margin-top: 32px; }
   .contents a { padding: 11px 0; }
   .step { display: block; margin-top: 16px; padding: 11px; }
   .heading h2 { font-size: 17px; }
-  .tall .screen { width: 52%; margin-top: 12px; }
+  .tall .screen { width: 52%; margin: 12px auto 0; }
 }
 @media screen and (prefers-color-scheme: dark) {
   ${createColorVariables(darkColors)}

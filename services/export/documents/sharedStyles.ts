@@ -100,7 +100,8 @@ h1 { font-size: ${METRICS.titleFontSize}px; line-height: ${
 .zoom, .screen { margin-top: ${
   METRICS.imageMargin
 }px; border: 1px solid var(--outline); border-radius: ${radii.control}px; }
-.zoom { grid-area: zoom; width: 100%; overflow: hidden; }
+.zoom { grid-area: zoom; position: relative; width: 100%; overflow: hidden; }
+.zoom img { position: absolute; }
 .screen { grid-area: screen; }
 .single .screen { max-width: var(--screenWidth); margin-inline: auto; }
 .tall .screen { margin-top: 0; }

@@ -48,7 +48,7 @@ function renderImageAttributes(
   return `alt="${altText}" width="${width}" height="${height}" src="${dataUri}"`;
 }
 
-/** Clips with a container: with `object-fit`, a PDF holds a recompressed copy instead of the JPEG. */
+/** The image is positioned absolutely: in print, Chromium grows a grid item to its content's height. */
 function renderZoom(
   zoom: ZoomImage,
   imageScale: number,

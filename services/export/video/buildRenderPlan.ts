@@ -5,7 +5,7 @@ import {
   type RenderPlan,
   type Size,
 } from '../../../models';
-import {lightColors} from '../../../stylesheets/tokens';
+import {darkColors} from '../../../stylesheets/tokens';
 import {toNormalizedRect} from '../../video/rects';
 import type {ExportSource} from '../content/exportSource';
 import {
@@ -18,17 +18,22 @@ import {
   type VideoLayoutName,
 } from './videoLayout';
 
+/** Beside the whole screen, a crop with no action to follow enlarges the screen's heading. */
+const HEADING_TARGET: FocusTarget = {atMs: 0, rect: {x: 0.5, y: 0, w: 0, h: 0}};
+
 /** The focus layer, where the layout has one, comes first. */
 export function buildLayers(
   {canvasSize, focusRect, screenRect}: VideoLayout,
   sourceSize: Size,
   focusTargets: FocusTarget[],
 ): RenderLayer[] {
+  const targets =
+    screenRect && focusTargets.length === 0 ? [HEADING_TARGET] : focusTargets;
   return compact([
     focusRect && {
       targetRect: toNormalizedRect(focusRect, canvasSize),
       cropKeyframes: buildCropKeyframes(
-        focusTargets,
+        targets,
         sourceSize,
         focusRect.w / focusRect.h,
       ),
@@ -50,7 +55,8 @@ export function buildRenderPlan(
     sourcePath: source.videoPath,
     outputPath,
     ...layout.canvasSize,
-    backgroundColor: lightColors.playerBackground,
+    // A neutral dark colour would hide the edges of a dark recording.
+    backgroundColor: darkColors.appBarBackground,
     ...source.range,
     maskRegions: source.maskRegions,
     layers: buildLayers(layout, source.frameSize, source.focusTargets),
