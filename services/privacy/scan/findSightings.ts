@@ -12,15 +12,13 @@ import {
   type SensitiveMatch,
 } from '../detection';
 import type {Target} from '../tracking/trace';
-import {buildTextBlocks, type BlockWord} from './textBlocks';
+import {isMisreadBullets, repairCardNumbers} from './misreadText';
+import {buildTextBlocks} from './textBlocks';
 
 /** In analysis pixels, along and across a line: the error of a word box plus that of a match. */
 const MIN_MARGIN_PX = {along: 2, across: 1.2};
 /** The same margins for large text, as fractions of its height. */
 const MARGIN_RATIO = {along: 0.4, across: 0.22};
-
-/** Separates shapes that were read as text from text. */
-const MAX_MISREAD_CONFIDENCE = 0.65;
 
 /** One reading of a value on one frame. */
 export type Sighting = Target & {
@@ -37,7 +35,7 @@ export type FindMatches = (
 ) => (SensitiveMatch & {term?: string})[];
 
 export function createPatternFinder(options: DetectionOptions): FindMatches {
-  return text => findSensitiveText(text, options);
+  return text => findSensitiveText(repairCardNumbers(text), options);
 }
 
 export function createTermFinder(term: string): FindMatches {
@@ -65,14 +63,6 @@ function getMargin(rects: Rect[], videoSize: Size, isSideways: boolean): Point {
   return isSideways
     ? {x: acrossPx / width, y: alongPx / height}
     : {x: alongPx / width, y: acrossPx / height};
-}
-
-/** The bullets of a hidden number or password are read as round digits, with low confidence. */
-function isMisreadBullets(text: string, words: BlockWord[]): boolean {
-  return (
-    /^[0689OoCe\s]+$/.test(text) &&
-    words.every(word => word.confidence < MAX_MISREAD_CONFIDENCE)
-  );
 }
 
 /** A sighting covers whole words: boxes of single characters are not known. */

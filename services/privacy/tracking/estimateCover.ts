@@ -1,7 +1,7 @@
 import {uniqBy} from 'es-toolkit';
 import type {Rect} from '../../../models';
 import {unionRects} from '../../video/rects';
-import {MIN_SPEED, type ContentState} from './locateContent';
+import {isSliding, type ContentState} from './locateContent';
 import {
   getPlacedBox,
   shiftPlacement,
@@ -15,8 +15,6 @@ const MAX_ACCELERATION_RATIO = 2;
 /** How many levels a fading dialog or screen can zoom in one step. */
 const ZOOM_LEVELS_PER_STEP = 3;
 const MAX_ZOOM_LEVEL_COUNT = 6;
-/** Separates the shift that a zoom about the frame's centre causes from a slide. */
-const MAX_SHIFT_PER_ZOOM_LEVEL_PX = 3;
 
 export type CoverEstimate = {
   /** The most likely position. */
@@ -87,11 +85,7 @@ export function estimateCover(
   lostStepCount: number,
 ): CoverEstimate {
   const {template, placement, velocity} = state;
-  const speed = Math.hypot(velocity.x, velocity.y);
-  if (
-    speed <
-    MIN_SPEED + MAX_SHIFT_PER_ZOOM_LEVEL_PX * Math.abs(velocity.zoomLevel)
-  ) {
+  if (!isSliding(velocity)) {
     return estimateRestingCover(state, transition, lostStepCount);
   }
   if (Math.abs(velocity.y) > Math.abs(velocity.x)) {

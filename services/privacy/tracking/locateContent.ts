@@ -11,6 +11,7 @@ import {
 import {
   computeCorrelation,
   shiftPlacement,
+  subtractPlacements,
   zoomPlacement,
   type Placement,
   type Template,
@@ -31,7 +32,9 @@ const PHASE_SCORE_RANGE = 0.08;
 /** Separates the error of a prediction from a different position. */
 const POSITION_TOLERANCE_PX = 2;
 /** In pixels per step. Separates moving content from the rounding of a position. */
-export const MIN_SPEED = 0.75;
+const MIN_SPEED = 0.75;
+/** Separates the shift that a zoom about the frame's centre causes from a slide. */
+const MAX_SHIFT_PER_ZOOM_LEVEL_PX = 3;
 const REFINED_CANDIDATE_COUNT = 2;
 /** Dialogs and fade-through transitions zoom by up to this many levels between two frames. */
 const ZOOM_LEVEL_COUNTS = [-4, -3, -2, -1, 1, 2, 3, 4];
@@ -58,6 +61,13 @@ export type Location = {placement: Placement; isCertain: boolean};
 
 function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function isSliding({x, y, zoomLevel}: Placement): boolean {
+  return (
+    Math.hypot(x, y) >=
+    MIN_SPEED + MAX_SHIFT_PER_ZOOM_LEVEL_PX * Math.abs(zoomLevel)
+  );
 }
 
 /** The first prediction follows the main shift, when there is one. */
@@ -91,9 +101,7 @@ function isReachable(
       (candidate.y - placement.y) * velocity.y) /
     speed;
   return (
-    speed < MIN_SPEED ||
-    velocity.zoomLevel !== 0 ||
-    distance - progress <= 2 * POSITION_TOLERANCE_PX
+    !isSliding(velocity) || distance - progress <= 2 * POSITION_TOLERANCE_PX
   );
 }
 
@@ -215,9 +223,15 @@ export function locateContent(
   if (searchedMatch && searchedMatch.score >= STRONG_SCORE) {
     return {placement: searchedMatch.placement, isCertain: true};
   }
+  // A weak match far along an axis is more often other text than the content.
+  const zoomedMatch =
+    searchedMatch &&
+    !isSliding(subtractPlacements(searchedMatch.placement, state.placement))
+      ? searchedMatch
+      : undefined;
   const weakMatch =
     partMatch && partMatch.score >= PART_SCORE
       ? partMatch
-      : predictedMatch ?? searchedMatch;
+      : predictedMatch ?? zoomedMatch;
   return weakMatch && {placement: weakMatch.placement, isCertain: false};
 }

@@ -96,6 +96,17 @@ export function shiftPlacement(
   return {x: x + shift.x, y: y + shift.y, zoomLevel};
 }
 
+export function subtractPlacements(
+  first: Placement,
+  second: Placement,
+): Placement {
+  return {
+    x: first.x - second.x,
+    y: first.y - second.y,
+    zoomLevel: first.zoomLevel - second.zoomLevel,
+  };
+}
+
 /** Changes the zoom level by `levelCount` and keeps `origin` fixed. */
 export function zoomPlacement(
   {x, y, zoomLevel}: Placement,

@@ -12,7 +12,12 @@ import {
 } from '../../video/rects';
 import {estimateCover} from './estimateCover';
 import {locateContent, type ContentState} from './locateContent';
-import {createTemplate, getPlacedBox, type Placement} from './template';
+import {
+  createTemplate,
+  getPlacedBox,
+  subtractPlacements,
+  type Placement,
+} from './template';
 import {extractFeatures} from './templateFeatures';
 import {
   transposeFrame,
@@ -28,8 +33,9 @@ export const TIME_PADDING_MS = 250;
 const MAX_ANIMATION_GAP_MS = 200;
 /** Separates the rest of a transition from an animation that continues without the content. */
 const MAX_LOST_STEP_COUNT = 12;
-/** The position error of a weak match. */
+/** The position error of a weak match or an estimate: a constant, and a fraction of the speed. */
 const UNCERTAINTY_PX = 1;
+const UNCERTAINTY_PER_SPEED = 0.25;
 const AT_REST: Placement = {x: 0, y: 0, zoomLevel: 0};
 
 /** Content to follow. Coordinates are normalized. */
@@ -85,10 +91,13 @@ function addKeyframe(trace: Trace, atMs: number, boxes: Rect[]): void {
 }
 
 function addUncertainKeyframe(trace: Trace, atMs: number, boxes: Rect[]): void {
+  const [errorX, errorY] = [trace.velocity.x, trace.velocity.y].map(
+    speed => UNCERTAINTY_PX + UNCERTAINTY_PER_SPEED * Math.abs(speed),
+  );
   addKeyframe(
     trace,
     atMs,
-    boxes.map(box => expandRect(box, UNCERTAINTY_PX, UNCERTAINTY_PX)),
+    boxes.map(box => expandRect(box, errorX, errorY)),
   );
 }
 
@@ -134,11 +143,7 @@ export function endTrace(trace: Trace, atMs: number): void {
 }
 
 function moveTrace(trace: Trace, placement: Placement): void {
-  trace.velocity = {
-    x: placement.x - trace.placement.x,
-    y: placement.y - trace.placement.y,
-    zoomLevel: placement.zoomLevel - trace.placement.zoomLevel,
-  };
+  trace.velocity = subtractPlacements(placement, trace.placement);
   trace.placement = placement;
 }
 
