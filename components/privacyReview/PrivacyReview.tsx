@@ -131,7 +131,9 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
             onCancel={() => setIsDrawing(false)}
           />
         ) : (
-          <View aria-hidden={areOptionsOpen && !isBesidePlayer}>
+          <View
+            aria-hidden={areOptionsOpen}
+            style={areOptionsOpen && isBesidePlayer && styles.hidden}>
             <ReviewBar
               canAddRegion={!isVideoMissing}
               onAddRegion={startDrawing}
