@@ -49,6 +49,7 @@ export function StartExportBar({
       />
       <Button
         label={isNarrow ? t('exportScreen.export') : countedLabel}
+        accessibilityLabel={countedLabel}
         isDisabled={formatCount === 0}
         onPress={onStart}
         style={styles.main}

@@ -1,4 +1,4 @@
-import {useRef, type ReactElement} from 'react';
+import {useCallback, useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {ExportRecord, Project} from '../../models';
@@ -39,7 +39,8 @@ function ExportContent({project}: {project: Project}): ReactElement {
   const progress = useExportProgress(project.id);
   const isVideoMissing = useIsVideoMissing(project);
   const isReady = review.readiness === 'ready' && !isVideoMissing;
-  const canExport = isReady && !progress;
+  const isExporting = progress !== undefined;
+  const canExport = isReady && !isExporting;
   const [selection, updateSelection] = useExportSelection(review);
   const {startExport, retryExport} = useStartExport(
     project.id,
@@ -50,9 +51,19 @@ function ExportContent({project}: {project: Project}): ReactElement {
     canExport ? startExport : undefined,
   );
 
+  const scrollToPastExports = useCallback(
+    () => listRef.current?.scrollToOffset({offset: formSize?.height ?? 0}),
+    [formSize],
+  );
+
+  useEffect(() => {
+    if (isExporting) {
+      scrollToPastExports();
+    }
+  }, [isExporting, scrollToPastExports]);
+
   useExportCompletion(project.id, {
-    onEnd: () =>
-      listRef.current?.scrollToOffset({offset: formSize?.height ?? 0}),
+    onEnd: scrollToPastExports,
     onSuccess: actions.shareNewExports,
   });
 

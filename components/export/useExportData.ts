@@ -1,12 +1,11 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
-import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import type {ExportRecord} from '../../models';
 import type {ExportReview} from '../../services/export/exportReview';
 import type {ExportProgress} from '../../services/export/queue/exportProgress';
-import {useServices} from '../generic';
+import {useProgressQuery, useServices} from '../generic';
 
 export function useExportReview(projectId: string): ExportReview {
   const {subscribe, getReview} = useServices().exports;
@@ -44,7 +43,10 @@ function findProjectProgress(
 export function useExportProgress(
   projectId: string,
 ): ExportProgress | undefined {
-  return useStore(useServices().exports.progress, entries =>
-    findProjectProgress(entries, projectId),
+  return useProgressQuery(
+    'exportProgress',
+    useServices().exports.progress,
+    projectId,
+    findProjectProgress,
   );
 }
