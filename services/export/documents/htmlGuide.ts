@@ -40,6 +40,7 @@ footer { justify-content: center; margin-top: 32px; }
 @media print {
   body { max-width: none; padding: 0; }
   .contents a { padding: 4px 0; }
+  .single .screen { max-width: calc(0.8 * var(--screenWidth)); }
   footer { margin-top: 16px; break-before: avoid; }
 }`;
 

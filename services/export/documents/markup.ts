@@ -61,7 +61,7 @@ export function renderIntro(guide: GuideContent): string {
 </header>`;
 }
 
-export type ContentsEntry = Pick<GuideStep, 'number' | 'title'> & {
+type ContentsEntry = Pick<GuideStep, 'number' | 'title'> & {
   pageNumber?: number;
 };
 

@@ -36,7 +36,7 @@ export type Manifest = {
 
 /** `screenshotPaths` has one entry per step. */
 export function createManifest(
-  {guide, frameSize, hasSound, masksApplied}: ExportSource,
+  {guide, frameSize, hasSound, isMaskingEnabled}: ExportSource,
   {appVersion, model, osName, osVersion}: DeviceDescription,
   screenshotPaths: string[],
   files: ManifestFile[],
@@ -54,7 +54,7 @@ export function createManifest(
       ...frameSize,
       hasSound,
     },
-    masksApplied,
+    masksApplied: isMaskingEnabled,
     problemReport: guide.problemReport ?? null,
     steps: guide.steps.map(({number, title, instruction, atMs}, index) => ({
       number,

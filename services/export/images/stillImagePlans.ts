@@ -14,8 +14,7 @@ import {
   rotateRect,
   rotateSize,
 } from '../../video/rotation';
-import {containsTime} from '../../video/timeRanges';
-import type {ExportSource} from '../content/exportSource';
+import {listMaskRegions, type ExportSource} from '../content/exportSource';
 import type {GuideStep} from '../content/guideContent';
 import {isTall} from '../screenShape';
 import {getZoomRect} from './zoomRect';
@@ -118,9 +117,10 @@ function planImage(
   return {
     sourcePath: source.videoPath,
     atMs: step.sourceFrameMs,
-    maskRegions: source.maskRegions.filter(region =>
-      containsTime(region, step.sourceFrameMs),
-    ),
+    maskRegions: listMaskRegions(source, {
+      startMs: step.sourceFrameMs,
+      endMs: step.sourceFrameMs + 1,
+    }),
     cropRect: cropRect && toSourceRect(cropRect),
     highlight: highlight && {...highlight, rect: toSourceRect(highlight.rect)},
     rotationDegrees,

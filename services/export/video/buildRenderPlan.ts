@@ -7,7 +7,7 @@ import {
 } from '../../../models';
 import {darkColors} from '../../../stylesheets/tokens';
 import {toNormalizedRect} from '../../video/rects';
-import type {ExportSource} from '../content/exportSource';
+import {listMaskRegions, type ExportSource} from '../content/exportSource';
 import {
   buildCropKeyframes,
   type FocusTarget,
@@ -58,7 +58,7 @@ export function buildRenderPlan(
     // A neutral dark colour would hide the edges of a dark recording.
     backgroundColor: darkColors.appBarBackground,
     ...source.range,
-    maskRegions: source.maskRegions,
+    maskRegions: listMaskRegions(source, source.range),
     layers: buildLayers(layout, source.frameSize, source.focusTargets),
     isAudioIncluded: source.hasSound,
     mutedRanges: source.mutedRanges,
