@@ -1,13 +1,16 @@
 import type {Frame} from '../interfaces';
-import {getChangedFraction, isCaret, type FrameActivity} from './frameActivity';
+import {
+  getChangedFraction,
+  isCaret,
+  MAX_FRAME_GAP_MS,
+  type FrameActivity,
+} from './frameActivity';
 import {
   getSignature,
   getSignatureDistance,
   type ScreenSignature,
 } from './screenSignature';
 
-/** Separates dropped frames inside an animation from its end. */
-const MAX_FRAME_GAP_MS = 110;
 /** Separates the last phase of an animation from the user's fastest reaction to it. */
 export const MAX_SETTLING_GAP_MS = 200;
 /** Bounds the memory of a burst that never ends, such as a full-screen video. */

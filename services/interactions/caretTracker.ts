@@ -24,6 +24,8 @@ const MAX_TYPING_FRACTION = 0.1;
 const TRANSITION_TAIL_MS = 300;
 /** Separates a blink from a thin fragment of a larger change. */
 const MAX_BLINK_PATCH_COUNT = 2;
+/** Separates a blink from the thin end of a spinner. */
+const MIN_BLINK_INTERVAL_MS = 200;
 /** Blinks and advances together. Separates a caret from small changes that happen to line up. */
 const MIN_EVIDENCE_COUNT = 3;
 /** These bound the memory. The history outlasts the longest burst. */
@@ -97,16 +99,21 @@ export function createCaretTracker(): CaretTracker {
   function addPatch(patch: Patch, {atMs, patches}: FrameActivity): void {
     const isLoneCaret =
       isCaret(patch) && patches.length <= MAX_BLINK_PATCH_COUNT;
-    // The fragments of a transition start no line, and change only the caret of an existing one.
-    const isInTransition =
-      atMs - transitionMs <= TRANSITION_TAIL_MS && !isLoneCaret;
+
     let line = lines.find(
       candidate =>
         atMs - candidate.lastMs <= LINE_TIMEOUT_MS &&
         continuesLine(candidate, patch),
     );
+    // A transition starts no line, and only a small change shows that an earlier line is still there.
+    const followsTransition =
+      atMs - transitionMs <= TRANSITION_TAIL_MS ||
+      (line !== undefined &&
+        line.lastMs <= transitionMs + TRANSITION_TAIL_MS &&
+        line.startMs < transitionMs);
     if (
-      isInTransition &&
+      followsTransition &&
+      !isLoneCaret &&
       !(line && hasCaretEvidence(line) && patch.rect.w <= MAX_GLYPH_WIDTH_PX)
     ) {
       return;
@@ -134,7 +141,9 @@ export function createCaretTracker(): CaretTracker {
       lines.push(line);
     }
     if (line) {
-      line.blinkCount += isLoneCaret ? 1 : 0;
+      const followsPause =
+        atMs === line.startMs || atMs - line.lastMs >= MIN_BLINK_INTERVAL_MS;
+      line.blinkCount += isLoneCaret && followsPause ? 1 : 0;
       extendLine(line, patch, atMs);
     }
   }

@@ -1,12 +1,16 @@
 import {getArea, getCenter} from '../video/rects';
 import {CONFIDENCE, type Action} from './action';
 import type {BurstFeatures} from './describeBurst';
-import {getChangedArea, getChangedFraction} from './frameActivity';
+import {
+  getChangedArea,
+  getChangedFraction,
+  MAX_FRAME_GAP_MS,
+} from './frameActivity';
 import {isControlSized, type Press} from './press';
 import {MAX_PANEL_ANIMATION_MS} from './translation';
 
 /** Separates a scroll from content that jumps, such as a chat that receives a message. */
-const MIN_SCROLL_MS = 100;
+const MIN_SCROLL_MS = 160;
 /** Of the height. Separates a pager, which leaves the top bar in place, from navigation. */
 const TOP_BAR_BOTTOM = 0.1;
 /** Separates a system gesture, which starts at the edge, from a tap near it. */
@@ -30,7 +34,7 @@ function isScroll({
   opensPanel,
   viewport,
 }: BurstFeatures): boolean {
-  if (!translation?.hasFixedBounds) {
+  if (!translation?.hasFixedBounds || (press && opensPanel)) {
     return false;
   }
   const isNavigation =
@@ -74,7 +78,9 @@ function isDismissal({
   return hasMovement && (isReturn || onsetOffset.x + onsetOffset.y > 0);
 }
 
+/** False too for an animation that was already running when the recording started. */
 function isTransition({
+  startMs,
   netChange,
   viewport,
   bounds,
@@ -84,6 +90,7 @@ function isTransition({
   const isJump =
     translation !== undefined && translation.durationMs < MIN_SCROLL_MS;
   return (
+    startMs > MAX_FRAME_GAP_MS &&
     !isJump &&
     !isFaint &&
     !isControlSized(bounds, viewport) &&
@@ -120,6 +127,7 @@ export function classifyBurst(features: BurstFeatures): Action | undefined {
       kind: 'tap',
       point: getCenter(focusedField),
       targetRect: focusedField,
+      isAwaitingEffect: press?.isAlone,
     };
   }
   if (translation && isScroll(features)) {

@@ -6,6 +6,7 @@ import {findFocusedField} from './focusedField';
 import {findChangeOrigin, type ChangeOrigin} from './changeOrigin';
 import {
   getBounds,
+  getChangedArea,
   getChangedFraction,
   isCaret,
   type FrameActivity,
@@ -26,6 +27,8 @@ const MAX_FLICKER_MS = 300;
 const MIN_MOVING_FRAME_COUNT = 3;
 /** Separates the part of a transition that follows a finger from the animation after it. */
 const ONSET_MS = 100;
+/** Of a frame's change. Separates a rising panel from the last row of a scrolling list. */
+const MIN_PANEL_SHARE = 0.25;
 
 /** What classification needs to know about a burst. Geometry is in viewport pixels. */
 export type BurstFeatures = {
@@ -115,7 +118,11 @@ export function describeBurst(
       !isControlSized(bounds, viewport) &&
       recordTransition(signatureBefore, signatureAfter),
     isOverlay: isOverlay(activities),
-    opensPanel: firstPatches.some(patch => isBottomPanel(patch, viewport)),
+    opensPanel: firstPatches.some(
+      patch =>
+        isBottomPanel(patch, viewport) &&
+        patch.areaPx >= MIN_PANEL_SHARE * getChangedArea(firstPatches),
+    ),
     endsAnimation: animatedRects.some(
       rect => !press || containsPoint(rect, getCenter(press.contactRect)),
     ),

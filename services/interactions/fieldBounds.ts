@@ -7,6 +7,8 @@ import {getViewportLuma, type Viewport} from './viewport';
 const MIN_EDGE_CONTRAST = 3;
 /** Separates a field's padding and inset label from a screen without a visible field. */
 const MAX_PADDING_PX = 16;
+/** Separates a text area of several lines from the page around a field. */
+const MAX_TEXT_AREA_HEIGHT_PX = 80;
 /** Clears the caret's antialiasing; also the padding of a field without visible edges. */
 const MARGIN_PX = 3;
 
@@ -37,15 +39,22 @@ export function findFieldBounds(
     return distancePx;
   }
 
-  const [abovePx, belowPx] = [-1, 1]
-    .map(stepY => measureBackground(0, stepY))
-    .map(distancePx =>
-      distancePx <= textRect.h / 2 + MAX_PADDING_PX ? distancePx : 0,
-    );
+  function measureToEdge(stepY: number, maxPaddingPx: number): number {
+    const distancePx = measureBackground(0, stepY);
+    return distancePx <= textRect.h / 2 + maxPaddingPx ? distancePx : 0;
+  }
+
+  const rightPx = measureBackground(1, 0);
+  const abovePx = measureToEdge(-1, MAX_PADDING_PX);
+  const isBoxed = abovePx > 0 && seedX + rightPx < width;
+  const belowPx = measureToEdge(
+    1,
+    isBoxed ? MAX_TEXT_AREA_HEIGHT_PX : MAX_PADDING_PX,
+  );
   const backgroundRect = {
     x: seedX,
     y: seedY - abovePx,
-    w: measureBackground(1, 0),
+    w: rightPx,
     h: abovePx + belowPx,
   };
   return intersectRects(

@@ -17,29 +17,34 @@ export function findFocusedField(
   translation: Translation | undefined,
 ): Rect | undefined {
   const {patches, viewport} = activities[0];
-  const line = lines.find(
-    ({startMs, blinkCount}) =>
-      blinkCount > 0 &&
-      startMs >= firstFrame.atMs &&
-      startMs <= lastFrame.atMs + MAX_FIRST_BLINK_DELAY_MS,
-  );
-  if (!line || (press && !areAdjacent(press.rect, line.firstCaretRect))) {
-    return undefined;
-  }
-  const field = findFieldBounds(lastFrame, viewport, line.rect);
-  if (
-    patches.some(
-      ({rect}) =>
-        isControlSized(rect, viewport) &&
-        containsRect(rect, line.firstCaretRect),
-    )
-  ) {
-    return field;
-  }
   const isKeyboardRising =
     translation &&
     translation.dy < 0 &&
     translation.durationMs < MAX_PANEL_ANIMATION_MS;
+  const line = lines.find(
+    ({startMs, lastMs, blinkCount}) =>
+      blinkCount > 0 &&
+      (isKeyboardRising
+        ? lastMs > lastFrame.atMs
+        : startMs >= firstFrame.atMs) &&
+      startMs <= lastFrame.atMs + MAX_FIRST_BLINK_DELAY_MS,
+  );
+  if (!line) {
+    return undefined;
+  }
+  const field = findFieldBounds(lastFrame, viewport, line.rect);
+  if (press && !areAdjacent(press.contactRect, field)) {
+    return undefined;
+  }
+  const isTouched = press?.isAlone && containsRect(field, press.rect);
+  const isHighlighted = patches.some(
+    ({rect}) =>
+      isControlSized(rect, viewport) && containsRect(rect, line.firstCaretRect),
+  );
+  if (isTouched || isHighlighted) {
+    return field;
+  }
+
   if (!isKeyboardRising) {
     return undefined;
   }

@@ -9,6 +9,9 @@ import type {Frame} from '../interfaces';
 import {getArea, unionRects} from '../video/rects';
 import {toViewportRect, type Viewport} from './viewport';
 
+/** Separates dropped frames inside an animation from its end. */
+export const MAX_FRAME_GAP_MS = 110;
+
 /** Of the height. Separates the clock and the status icons from the app's top bar. */
 const STATUS_BAR_BOTTOM = 0.055;
 /** Separates a scrollbar from a control at the right edge. */
@@ -22,6 +25,8 @@ const MIN_PIXEL_COUNT = 5;
 const MIN_PATCH_SIZE_PX = 3;
 /** Of the viewport. Separates the ragged shimmer of a placeholder from a step of a fade. */
 const MAX_SHIMMER_FRACTION = 0.04;
+/** Separates a faint, round ripple from that shimmer. */
+const MIN_RIPPLE_FILL_RATIO = 0.6;
 /** Separates a faint highlight from the blocks that a keyframe tints. */
 const MIN_FAINT_CELL_COUNT = 9;
 /** Of a region's cells. Separates a glyph or a touch indicator from the noise of a keyframe. */
@@ -94,9 +99,12 @@ function isHairline({rect, areaPx}: Patch): boolean {
 }
 
 function isSpeck(patch: Patch, viewport: Viewport): boolean {
-  const {rect, isFaint, isDistinct} = patch;
+  const {rect, areaPx, isFaint} = patch;
+  const isRagged =
+    rect.h < MIN_SOLID_HEIGHT_PX ||
+    areaPx < MIN_RIPPLE_FILL_RATIO * getArea(rect);
   return isFaint
-    ? !isDistinct &&
+    ? isRagged &&
         getChangedFraction({patches: [patch], viewport}) <= MAX_SHIMMER_FRACTION
     : Math.min(rect.w, rect.h) < MIN_PATCH_SIZE_PX && !isCaret(patch);
 }

@@ -1,5 +1,11 @@
 import type {Rect} from '../../models';
-import {expandRect, getArea, intersectRects, unionRects} from '../video/rects';
+import {
+  containsPoint,
+  expandRect,
+  getArea,
+  intersectRects,
+  unionRects,
+} from '../video/rects';
 import type {Action} from './action';
 import {MAX_SETTLING_GAP_MS} from './burstTracker';
 import type {BurstFeatures} from './describeBurst';
@@ -80,15 +86,24 @@ function getMaxEffectDelayMs(
     endsAnimation,
     opensPanel,
   } = features;
+  if (
+    features.focusedField &&
+    previous.isAwaitingEffect &&
+    containsPoint(features.focusedField, previous.point)
+  ) {
+    return MAX_RESPONSE_GAP_MS;
+  }
   if (endsAnimation && !hasMovement) {
     return Infinity;
+  }
+  // The shimmer of a placeholder can pass for a faint press.
+  if (netChange.isAdditive && !hasMovement && (!press || press.isFaint)) {
+    return MAX_LOADING_GAP_MS;
   }
   if (press) {
     return peakFraction <= MAX_SETTLING_FRACTION ? MAX_SETTLING_GAP_MS : 0;
   }
-  if (netChange.isAdditive && !hasMovement) {
-    return MAX_LOADING_GAP_MS;
-  }
+
   if (previous.isAwaitingEffect) {
     return MAX_RESPONSE_GAP_MS;
   }

@@ -1,10 +1,13 @@
-import {getChangedFraction, isCaret, type FrameActivity} from './frameActivity';
+import {
+  getChangedFraction,
+  isCaret,
+  MAX_FRAME_GAP_MS,
+  type FrameActivity,
+} from './frameActivity';
 
 /** Separate the scattered noise of a keyframe from compact input, and from a transition. */
 const MIN_NOISE_REGION_COUNT = 5;
 const MAX_NOISE_FRACTION = 0.12;
-/** Separates a step of a fade, which looks like noise, from a keyframe on a still screen. */
-const MAX_FADE_GAP_MS = 110;
 
 /** Returns a filter, called once per frame, that removes the edges that a keyframe redraws on a still screen. */
 export function createKeyframeFilter(): (
@@ -14,8 +17,9 @@ export function createKeyframeFilter(): (
 
   return activity => {
     const {atMs, patches, speckRects} = activity;
+    // A step of a fade looks the same, but it follows another step.
     const isKeyframe =
-      atMs - lastChangeMs > MAX_FADE_GAP_MS &&
+      atMs - lastChangeMs > MAX_FRAME_GAP_MS &&
       patches.length + speckRects.length >= MIN_NOISE_REGION_COUNT &&
       getChangedFraction(activity) <= MAX_NOISE_FRACTION;
     if (!patches.every(isCaret)) {

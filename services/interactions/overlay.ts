@@ -1,5 +1,10 @@
 import {getArea} from '../video/rects';
-import {getBounds, isCaret, type FrameActivity} from './frameActivity';
+import {
+  getBounds,
+  isCaret,
+  MAX_FRAME_GAP_MS,
+  type FrameActivity,
+} from './frameActivity';
 
 /** Of the height. Separate the zones of banners and toasts from the content between them. */
 const BANNER_ZONE_BOTTOM = 0.25;
@@ -21,7 +26,9 @@ export function isOverlay(activities: FrameActivity[]): boolean {
     return false;
   }
   const isBanner = bounds.y === 0 && bounds.h <= BANNER_ZONE_BOTTOM * height;
-  const isFade = getArea(firstBounds) >= MIN_FADE_COVERAGE * getArea(bounds);
+  const isFade =
+    activities[1].atMs - activities[0].atMs <= MAX_FRAME_GAP_MS &&
+    getArea(firstBounds) >= MIN_FADE_COVERAGE * getArea(bounds);
   const isSlide = firstBounds.w === bounds.w && bounds.y + bounds.h === height;
   return (
     isBanner || (bounds.y >= TOAST_ZONE_TOP * height && (isFade || isSlide))

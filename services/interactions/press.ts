@@ -11,12 +11,19 @@ import {
 import {containsRect, type Viewport} from './viewport';
 
 /** Of the viewport. Separate a row, a button or a card from a part of a transition. */
-const MAX_CONTROL_AREA = 0.18;
+const MAX_CONTROL_AREA = 0.24;
 const MAX_CONTROL_HEIGHT = 0.3;
 /** Of a frame's change. Separates feedback at one position from a change all over the screen. */
 const MIN_PRESS_SHARE = 0.7;
 /** Separates the caption of a pressed icon from an effect elsewhere. */
 const MAX_FEEDBACK_MARGIN_PX = 8;
+/** Height over width. Separates a touch from the edge of something that moves. */
+const MAX_CONTACT_ASPECT_RATIO = 3;
+/** Separate a round ripple, or a part of a touch indicator, from a highlight that fills the height of a row. */
+const MAX_ROUND_ASPECT_RATIO = 1.5;
+const MAX_TOUCH_SIZE_PX = 14;
+/** Per frame. Separates a spreading ripple from a dialog that fades around it. */
+const MAX_RIPPLE_GROWTH_PX = 40;
 /** Separates the next ring of a ripple from another control. */
 const MAX_RIPPLE_GAP_PX = 4;
 /** Of the width. Separates a keyboard or a sheet from a control at the bottom edge. */
@@ -27,6 +34,8 @@ type Highlight = {
   contactRect: Rect;
   /** The area that the highlight spread over. */
   rect: Rect;
+  /** True when the highlight only tinted the area. */
+  isFaint: boolean;
 };
 
 /** The feedback at the start of a burst. */
@@ -56,11 +65,26 @@ export function areAdjacent(first: Rect, second: Rect): boolean {
   );
 }
 
+function isSliver(patch: Patch): boolean {
+  return (
+    patch.rect.h > MAX_CONTACT_ASPECT_RATIO * patch.rect.w && !isCaret(patch)
+  );
+}
+
+/** A ripple is round until it reaches the top and the bottom of its control. */
+function getMaxNextHeight({w, h}: Rect): number {
+  return w > MAX_ROUND_ASPECT_RATIO * h && w > MAX_TOUCH_SIZE_PX
+    ? h + MAX_FEEDBACK_MARGIN_PX
+    : h + MAX_RIPPLE_GROWTH_PX;
+}
+
 function followHighlight(activities: FrameActivity[]): Highlight | undefined {
   let press: Highlight | undefined;
   for (const {patches: allPatches, viewport} of activities) {
     const patches = allPatches.filter(
-      patch => !isBottomPanel(patch, viewport) && !(press && isCaret(patch)),
+      patch =>
+        !isBottomPanel(patch, viewport) &&
+        (press ? !isCaret(patch) : !isSliver(patch)),
     );
     const largestPatch = maxBy(patches, patch => patch.areaPx);
     if (!largestPatch) {
@@ -77,10 +101,19 @@ function followHighlight(activities: FrameActivity[]): Highlight | undefined {
       return press;
     }
     const rect = unionRects(knownRect, getBounds(adjacentPatches));
-    if (!isControlSized(rect, viewport)) {
+    if (
+      !isControlSized(rect, viewport) ||
+      (press && rect.h > getMaxNextHeight(press.rect))
+    ) {
       return press;
     }
-    press = {contactRect: press?.contactRect ?? rect, rect};
+    press = {
+      contactRect: press?.contactRect ?? rect,
+      rect,
+      isFaint:
+        (press?.isFaint ?? true) &&
+        adjacentPatches.every(patch => patch.isFaint),
+    };
   }
   return press;
 }

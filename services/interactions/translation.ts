@@ -1,4 +1,4 @@
-import {sumBy} from 'es-toolkit';
+import {compact, sumBy} from 'es-toolkit';
 import type {Rect} from '../../models';
 import type {Motion} from '../frames/motion';
 import {getArea, unionRects} from '../video/rects';
@@ -10,6 +10,8 @@ export const MAX_PANEL_ANIMATION_MS = 450;
 const MIN_MOVING_SHARE = 0.7;
 /** Separates one rigid layer from content that also scales or fades. */
 const MIN_MEAN_SUPPORT = 0.5;
+/** Between consecutive frames. Separates acceleration from a false match. */
+const MAX_SPEED_RATIO = 6;
 /** Of the bounds of the whole translation. Separates a scroll view from a panel that is partly in view. */
 const MIN_BOUNDS_RATIO = 0.5;
 /** Of the distance. Separates a scroll from a panel that slides in or out. */
@@ -51,6 +53,20 @@ function sumArea(frames: MovingFrame[]): number {
   return sumBy(frames, frame => frame.areaPx);
 }
 
+/** In a list of similar rows, a shift by a whole row can match better than the true one. */
+function dropOutliers(frames: MovingFrame[]): MovingFrame[] {
+  return frames.filter(({distancePx}, index) => {
+    const neighbors = compact([frames[index - 1], frames[index + 1]]);
+    return (
+      neighbors.length === 0 ||
+      neighbors.some(
+        neighbor =>
+          distancePx <= MAX_SPEED_RATIO * Math.max(neighbor.distancePx, 1),
+      )
+    );
+  });
+}
+
 /** Returns the translation that explains most of `activities`, if there is one. */
 export function findTranslation(
   activities: FrameActivity[],
@@ -58,10 +74,11 @@ export function findTranslation(
   const movingFrames = activities.flatMap(toMovingFrames);
   const verticalFrames = movingFrames.filter(frame => frame.dy !== 0);
   const horizontalFrames = movingFrames.filter(frame => frame.dx !== 0);
-  const frames =
+  const frames = dropOutliers(
     sumArea(verticalFrames) >= sumArea(horizontalFrames)
       ? verticalFrames
-      : horizontalFrames;
+      : horizontalFrames,
+  );
   const distancePx = sumBy(frames, frame => frame.distancePx);
   if (
     sumArea(frames) <

@@ -15,14 +15,15 @@ const KEYBOARD_TOP_RANGE = {
   portrait: {min: 0.55, max: 0.67},
   landscape: {min: 0.35, max: 0.6},
 };
-/** Separates Shift or a key's release from a tap that has nothing to do with the text. */
-const MAX_EDIT_DISTANCE_MS = 1000;
+/** Separate Shift before a character, and the release of a key after it, from a tap such as Done. */
+const MAX_MODIFIER_LEAD_MS = 1500;
+const MAX_RELEASE_DELAY_MS = 400;
 /** Separates the first key, whose character follows it, from the tap that opened the field. */
 const MAX_KEY_DELAY_MS = 200;
 /** Of the viewport. Separates keys and suggestions from a transition. */
 const MAX_KEY_FRACTION = 0.15;
-/** Separates typing on a hardware or hidden keyboard from a caret that was moved once. */
-const MIN_UNSEEN_KEY_COUNT = 2;
+/** Separates typing from a text that something else changed once. */
+const MIN_KEY_COUNT = 2;
 
 function getKeyboardTopRange({width, height}: Viewport): {
   min: number;
@@ -40,16 +41,19 @@ function isOnKeyboard(rect: Rect, line: TextLine, viewport: Viewport): boolean {
   );
 }
 
-function hasEdit(line: TextLine, firstMs: number, lastMs: number): boolean {
-  return line.editTimesMs.some(editMs => editMs >= firstMs && editMs <= lastMs);
+function countEdits(line: TextLine, firstMs: number, lastMs: number): number {
+  return line.editTimesMs.filter(
+    editMs => editMs >= firstMs && editMs <= lastMs,
+  ).length;
 }
 
+/** A hardware keyboard shows no key, and neither does the keyboard of a password field. */
 function startsUnseenTyping(line: TextLine, atMs: number): boolean {
   return (
-    hasEdit(line, atMs, atMs) &&
+    countEdits(line, atMs, atMs) > 0 &&
     line.lastMs > atMs &&
     line.blinkCount > 0 &&
-    line.advanceCount >= MIN_UNSEEN_KEY_COUNT
+    line.advanceCount >= MIN_KEY_COUNT
   );
 }
 
@@ -64,21 +68,31 @@ function findLastEditMs(line: TextLine, burstEndMs: number): number {
   );
 }
 
-function isTypedInto(
-  {activities, firstFrame, lastFrame}: Burst,
+/** Returns the time of the last frame before a transition that removes the field. Search results leave it in place. */
+function findExitMs(
+  {activities, frameBefore, lastFrame}: Burst,
   line: TextLine,
-): boolean {
+): number | undefined {
+  const transitionIndex = activities.findIndex(
+    activity => getChangedFraction(activity) > MAX_KEY_FRACTION,
+  );
+  if (transitionIndex === -1 || line.lastMs > lastFrame.atMs) {
+    return undefined;
+  }
+  return (activities[transitionIndex - 1] ?? frameBefore).atMs;
+}
+
+function isTypedInto(burst: Burst, line: TextLine): boolean {
+  const {activities, firstFrame, lastFrame} = burst;
   const {viewport} = activities[0];
   const patches = activities[0].patches.filter(patch => !isCaret(patch));
 
-  const transition = activities.find(
-    activity => getChangedFraction(activity) > MAX_KEY_FRACTION,
-  );
-  // Search results may follow a character, but a transition without one is not typing.
+  const exitMs = findExitMs(burst, line);
   if (
     line.startMs > lastFrame.atMs + MAX_KEY_DELAY_MS ||
     patches.some(patch => isBottomPanel(patch, viewport)) ||
-    (transition && !hasEdit(line, firstFrame.atMs, transition.atMs))
+    (exitMs !== undefined &&
+      countEdits(line, firstFrame.atMs, exitMs) < MIN_KEY_COUNT)
   ) {
     return false;
   }
@@ -93,11 +107,11 @@ function isTypedInto(
     return false;
   }
   return keyPatches.length > 0
-    ? hasEdit(
+    ? countEdits(
         line,
-        firstFrame.atMs - MAX_EDIT_DISTANCE_MS,
-        lastFrame.atMs + MAX_EDIT_DISTANCE_MS,
-      )
+        firstFrame.atMs - MAX_RELEASE_DELAY_MS,
+        lastFrame.atMs + MAX_MODIFIER_LEAD_MS,
+      ) > 0
     : startsUnseenTyping(line, firstFrame.atMs);
 }
 
@@ -140,7 +154,8 @@ export function findTextEntry(
     kind: 'textEntry',
     viewport,
     startMs: burst.firstFrame.atMs,
-    endMs: findLastEditMs(line, burst.lastFrame.atMs),
+    endMs:
+      findExitMs(burst, line) ?? findLastEditMs(line, burst.lastFrame.atMs),
     point: getCenter(line.firstCaretRect),
     confidence: CONFIDENCE.observed,
     targetRect: findFieldBounds(burst.frameBefore, viewport, line.rect),

@@ -1,7 +1,7 @@
 import type {Interaction} from '../../../models';
 import {CONFIDENCE} from '../../interactions/action';
-import {getComparisonKey} from '../../privacy/detection';
 import {invertRotation, rotateRect} from '../../video/rotation';
+import {findDestination, isUncovered} from './destination';
 import {findFieldLabel} from './fieldLabel';
 import {isOverlapping} from './layout';
 import type {Phrase} from './phrases';
@@ -12,19 +12,6 @@ import {
   findTargetByTitle,
   type TapTarget,
 } from './tapTarget';
-
-function findNewTitle(before: Screen, after: Screen): Phrase | undefined {
-  const title = after.title;
-  // A dialog hides or dims a title without replacing it.
-  const isUnchanged =
-    title &&
-    before.phrases.some(
-      ({text, rect}) =>
-        isOverlapping(rect, title.rect) &&
-        getComparisonKey(text) === getComparisonKey(title.text),
-    );
-  return isUnchanged ? undefined : title;
-}
 
 function findTarget(
   {targetRect, confidence}: Interaction,
@@ -51,13 +38,15 @@ export function draftInteraction(
   before: Screen,
   after: Screen,
 ): StepDraft {
-  const {kind, atMs, endMs, direction = 'down', isReturn} = interaction;
-  const nextTitle = findNewTitle(before, after);
+  const {kind, atMs, endMs, direction = 'down'} = interaction;
+  const isReturn = interaction.isReturn || isUncovered(before, after);
+  const nextTitle = findDestination(before, after);
   const draft = {
     atMs,
     endMs,
     actionTimesMs: [atMs],
     screenshotAtMs: endMs,
+    visibleTexts: before.phrases.map(phrase => phrase.text),
     screenTitle: before.title?.text,
     nextScreenTitle: nextTitle?.text,
   };
@@ -80,7 +69,9 @@ export function draftInteraction(
   const target =
     kind === 'tap' ? findTarget(interaction, before, nextTitle) : undefined;
   if (!target) {
-    return {...draft, action: {type: isReturn ? 'back' : 'open'}};
+    return isReturn
+      ? {...draft, action: {type: 'back'}, nextScreenTitle: after.title?.text}
+      : {...draft, action: {type: 'open'}};
   }
   return {
     ...draft,

@@ -15,7 +15,8 @@ function getLabel({action}: StepDraft): string | undefined {
 function nameAfterNextStep(draft: StepDraft, next: StepDraft): StepDraft {
   const {action, focusRect} = draft;
   const label = getLabel(next);
-  if (action.type === 'scroll' && label) {
+  const wasVisible = label !== undefined && draft.visibleTexts.includes(label);
+  if (action.type === 'scroll' && label && !wasVisible) {
     return {...draft, action: {...action, label}, focusRect: next.focusRect};
   }
   const isSameField =
@@ -23,12 +24,12 @@ function nameAfterNextStep(draft: StepDraft, next: StepDraft): StepDraft {
     focusRect &&
     next.focusRect &&
     containsPoint(next.focusRect, getCenter(focusRect));
-  // The text at such a tap may be the field's value.
+  // The text under the finger may be the field's value. A tap with neither text is on an icon such as Clear.
   if (
     action.type === 'tap' &&
     isSameField &&
     !draft.nextScreenTitle &&
-    action.target.label
+    (wasVisible || action.target.label)
   ) {
     return {
       ...draft,
@@ -86,6 +87,7 @@ export async function draftSteps(
     endMs: lastFrameMs,
     actionTimesMs: [lastFrameMs],
     screenshotAtMs: lastFrameMs,
+    visibleTexts: [],
     screenTitle: screen.title?.text,
   });
   return drafts;

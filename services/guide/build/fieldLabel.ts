@@ -36,8 +36,11 @@ export function findFieldLabel(
         phrase.isLegible &&
         getVerticalGap(phrase.rect, caret) > 0 &&
         getVerticalGap(phrase.rect, field) <= MAX_LABEL_GAP * phrase.rect.h &&
-        Math.abs(phrase.rect.x - field.x) <=
-          MAX_LABEL_INDENT * getCharacterWidth(phrase) &&
+        [field.x, caret.x].some(
+          left =>
+            Math.abs(phrase.rect.x - left) <=
+            MAX_LABEL_INDENT * getCharacterWidth(phrase),
+        ) &&
         phrase.text.split(' ').length <= MAX_LABEL_WORD_COUNT,
     ),
     ({rect}) => rect.y,

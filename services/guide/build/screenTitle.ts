@@ -16,16 +16,20 @@ const CENTER_RANGE = {min: 0.4, max: 0.7};
 /** Separates a title from a sentence. */
 const MAX_TITLE_WORD_COUNT = 5;
 
+export function isTitleLike({text, isLegible}: Phrase): boolean {
+  return (
+    isLegible &&
+    !/^\p{Ll}{2}/u.test(text) &&
+    text.split(' ').length <= MAX_TITLE_WORD_COUNT
+  );
+}
+
 /** Returns the phrase that names the screen: a centred, a large or a left-aligned title. */
 export function findScreenTitle(phrases: Phrase[]): Phrase | undefined {
-  const candidates = phrases.filter(({text, rect, isLegible}) => {
+  const candidates = phrases.filter(isTitleLike).filter(({rect}) => {
     const {x, y} = getCenter(rect);
     return (
-      isLegible &&
-      y > STATUS_BAR_BOTTOM &&
-      y < LARGE_TITLE_BOTTOM &&
-      x < CENTER_RANGE.max &&
-      text.split(' ').length <= MAX_TITLE_WORD_COUNT
+      y > STATUS_BAR_BOTTOM && y < LARGE_TITLE_BOTTOM && x < CENTER_RANGE.max
     );
   });
   const topmost = minBy(candidates, ({rect}) => rect.y);

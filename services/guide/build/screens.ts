@@ -24,6 +24,8 @@ export type Screen = {
   phrases: Phrase[];
   /** Always quotable. */
   title?: Phrase;
+  /** The latest title that was readable, which a dialog may now be covering. */
+  lastTitleText?: string;
   /** False for misread, sensitive and typed text. */
   isQuotable(phrase: Phrase): boolean;
 };
@@ -61,6 +63,7 @@ export function createScreenReader({
   redactText,
 }: ScreenSources): ReadScreen {
   const typedValues = createTypedValues();
+  let lastTitleText: string | undefined;
 
   /** A wrapped or misread value matches no pattern, but it lies under the mask of that value. */
   function isPartOfMaskedValue(
@@ -107,9 +110,11 @@ export function createScreenReader({
       !isRedacted(phrase) &&
       !isPartOfMaskedValue(phrase, sample?.atMs ?? timeMs, rotationDegrees);
     const title = findScreenTitle(phrases);
+    lastTitleText = title?.text ?? lastTitleText;
     return {
       rotationDegrees,
       phrases,
+      lastTitleText,
       isQuotable,
       title: title && isQuotable(title) ? title : undefined,
     };

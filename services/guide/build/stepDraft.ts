@@ -16,6 +16,8 @@ export type StepDraft = {
   screenshotAtMs: number;
   /** In frame coordinates. */
   focusRect?: Rect;
+  /** The text of the screen that the step starts on. */
+  visibleTexts: string[];
   /** The title of the screen that the step starts on. */
   screenTitle?: string;
   /** The title of the screen that the step leads to, when it is another one. */

@@ -25,6 +25,8 @@ const MAX_TOUCH_DISTANCE = 2;
 const MAX_CAPTION_GAP = 1.5;
 /** Separates a label from the initials in an avatar. */
 const MAX_INITIALS_LENGTH = 2;
+/** Separates a label from a paragraph inside the pressed area. */
+const MAX_LABEL_WORD_COUNT = 7;
 /** Of the characters. Separate a misreading of the same text from other text: inside the pressed control, and anywhere. */
 const MIN_LOCAL_SIMILARITY = 0.6;
 const MIN_GLOBAL_SIMILARITY = 0.85;
@@ -47,6 +49,15 @@ function getSimilarity(first: Phrase, second: Phrase): number {
   return (
     1 -
     distance(firstKey, secondKey) / Math.max(firstKey.length, secondKey.length)
+  );
+}
+
+/** True when an ellipsis cuts `title` short inside a word. */
+function isAbbreviation({text, lineText}: Phrase, title: Phrase): boolean {
+  return (
+    /[.…]$/.test(lineText) &&
+    title.text.startsWith(text) &&
+    /^\S/.test(title.text.slice(text.length))
   );
 }
 
@@ -109,8 +120,8 @@ export function findPressedTarget(
     return {rect: pressRect};
   }
   const isMisreadTitle = (phrase: Phrase): boolean =>
-    !phrase.isLegible &&
     nextTitle !== undefined &&
+    (!phrase.isLegible || isAbbreviation(phrase, nextTitle)) &&
     getSimilarity(phrase, nextTitle) >= MIN_LOCAL_SIMILARITY;
   if (contained.some(isMisreadTitle)) {
     return {rect: pressRect, label: nextTitle?.text};
@@ -142,7 +153,8 @@ export function findPressedTarget(
     };
   }
   const rect = unionRects(pressRect, padLabel(phrase));
-  return isQuotable(phrase)
+  return isQuotable(phrase) &&
+    phrase.text.split(' ').length <= MAX_LABEL_WORD_COUNT
     ? {rect, label: phrase.text}
     : {rect, patternType: findSensitiveText(phrase.text)[0]?.patternType};
 }

@@ -12,20 +12,21 @@ const MAX_LABEL_LENGTH = 40;
 /** Normalized. Separates the edges of the screen from its middle. */
 const EDGE_SIZE = 0.25;
 
+const POSITIONS = [
+  ['topLeft', 'top', 'topRight'],
+  ['left', 'middle', 'right'],
+  ['bottomLeft', 'bottom', 'bottomRight'],
+] as const;
+
 function quoteLabel(label: string, t: TFunction): string {
   return t('steps.quotedLabel', {label: shortenText(label, MAX_LABEL_LENGTH)});
 }
 
 function describePosition(rect: Rect, t: TFunction): string {
   const {x, y} = getCenter(rect);
-  if (y > EDGE_SIZE && y < 1 - EDGE_SIZE) {
-    return t('steps.position.middle');
-  }
-  const edge = y <= EDGE_SIZE ? 'top' : 'bottom';
-  if (x > EDGE_SIZE && x < 1 - EDGE_SIZE) {
-    return t(`steps.position.${edge}`);
-  }
-  return t(`steps.position.${edge}${x <= EDGE_SIZE ? 'Left' : 'Right'}`);
+  const getZoneIndex = (value: number): number =>
+    Number(value > EDGE_SIZE) + Number(value > 1 - EDGE_SIZE);
+  return t(`steps.position.${POSITIONS[getZoneIndex(y)][getZoneIndex(x)]}`);
 }
 
 function nameTarget(
@@ -142,7 +143,7 @@ export function wordStep(draft: StepDraft, t: TFunction): StepText {
           ? t('steps.backTo', {screen: nextScreen})
           : t('steps.back'),
         instruction:
-          screen && nextScreen
+          screen && nextScreen && screen !== nextScreen
             ? t('steps.leave', {screen})
             : t('steps.returnToPictured'),
       };
