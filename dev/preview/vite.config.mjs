@@ -18,7 +18,7 @@ const extensions = [
 const moduleTypes = {'.js': 'jsx'};
 
 const WORKLET_PACKAGES =
-  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|sortables)|@gorhom\/bottom-sheet)\//;
+  /node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet)\//;
 
 function getParserPlugins(filename) {
   if (filename.endsWith('.ts')) {
