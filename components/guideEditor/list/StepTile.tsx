@@ -1,4 +1,4 @@
-import {isEqual} from 'es-toolkit';
+import {isEqual, partition} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {DISABLED_OPACITY, typography} from '../../../stylesheets';
@@ -34,6 +34,11 @@ export function getTileHeight(imageHeight: number, fontScale: number): number {
 function StepTileContent(props: StepItemProps): ReactElement {
   const {project, step, index} = props;
   const marks = useStepMarks(step, project.trimRange);
+  // Only a warning may cover part of the screenshot.
+  const [editedMarks, warningMarks] = partition(
+    marks,
+    mark => mark === 'edited',
+  );
   const captionHeight = getCaptionHeight(useContentFontScale());
 
   return (
@@ -47,10 +52,13 @@ function StepTileContent(props: StepItemProps): ReactElement {
             marks.includes('trimmed') && styles.trimmed,
           ]}
         />
-        <StepBadge marks={marks} />
+        <StepBadge marks={warningMarks} />
       </View>
       <View style={[styles.caption, {height: captionHeight}]}>
-        <NumberBox value={index + 1} />
+        <View style={styles.gutter}>
+          <NumberBox value={index + 1} />
+          <StepBadge marks={editedMarks} isCompact />
+        </View>
         <View style={styles.text}>
           <AppText variant="label" numberOfLines={TITLE_LINE_COUNT}>
             {step.title}
@@ -77,5 +85,6 @@ const styles = StyleSheet.create({
   },
   trimmed: {opacity: DISABLED_OPACITY},
   caption: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+  gutter: {alignItems: 'center', gap: 8},
   text: {flex: 1, paddingTop: TITLE_OFFSET},
 });

@@ -12,9 +12,9 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedReaction,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useDerivedValue,
   useReducedMotion,
-  useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -70,7 +70,10 @@ export function ReorderableGrid<Item extends {id: string}>({
   const [draggedIndex, setDraggedIndex] = useState<number>();
 
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event =>
+    scrollOffset.set(event.contentOffset.y),
+  );
   const drag = useSharedValue(NO_DRAG);
   const dragPosition = useDerivedValue(() =>
     getDragPosition(layout, drag.get(), scrollOffset.get()),
@@ -146,6 +149,7 @@ export function ReorderableGrid<Item extends {id: string}>({
         <Animated.ScrollView
           ref={scrollViewRef}
           aria-label={label}
+          onScroll={handleScroll}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{height: contentHeight}}>
           {renderedIndexes.map(index => (

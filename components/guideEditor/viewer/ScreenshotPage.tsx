@@ -1,9 +1,9 @@
-import {useEffect, useEffectEvent, useMemo, type ReactElement} from 'react';
+import {useEffect, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import type {Project, Step} from '../../../models';
+import type {Project, Size, Step} from '../../../models';
 import {
   getRotationAt,
   rotateRect,
@@ -16,17 +16,20 @@ type ScreenshotPageProps = {
   project: Project;
   step: Step;
   number: number;
-  width: number;
+  size: Size;
   isCurrent: boolean;
+  /** Called by the current page only. */
+  onZoomChange(isZoomed: boolean): void;
 };
 
-/** One screenshot, which a pinch or a button enlarges. While it is enlarged, a drag pans instead of paging. */
+/** One screenshot, which a pinch or a button enlarges. */
 export function ScreenshotPage({
   project,
   step,
   number,
-  width,
+  size,
   isCurrent,
+  onZoomChange,
 }: ScreenshotPageProps): ReactElement {
   const {t} = useTranslation();
   const rotationDegrees = getRotationAt(
@@ -34,25 +37,26 @@ export function ScreenshotPage({
     step.screenshotAtMs,
   );
   const viewport = useViewport(rotateSize(project, rotationDegrees));
-  const {pinchGesture, panGesture} = viewport;
+  const {pinchGesture, panGesture, isZoomed, resetZoom} = viewport;
   const gesture = useMemo(
     () => Gesture.Race(pinchGesture, panGesture),
     [panGesture, pinchGesture],
   );
   const zoomStyle = useZoomStyle(viewport);
 
-  const resetZoom = useEffectEvent(viewport.resetZoom);
   useEffect(() => {
-    if (!isCurrent) {
+    if (isCurrent) {
+      onZoomChange(isZoomed);
+    } else if (isZoomed) {
       resetZoom();
     }
-  }, [isCurrent]);
+  }, [isCurrent, isZoomed, onZoomChange, resetZoom]);
 
   return (
-    <View aria-hidden={!isCurrent} style={[styles.page, {width}]}>
+    <View aria-hidden={!isCurrent} style={[styles.page, size]}>
       <GestureDetector
         gesture={gesture}
-        touchAction={viewport.isZoomed ? 'none' : 'pan-x'}>
+        touchAction={isZoomed ? 'none' : 'pan-x'}>
         <View
           accessible
           role="img"
@@ -79,7 +83,7 @@ export function ScreenshotPage({
 }
 
 const styles = StyleSheet.create({
-  page: {height: '100%', padding: 4},
+  page: {padding: 4},
   stage: {flex: 1, overflow: 'hidden'},
   frame: {position: 'absolute', pointerEvents: 'none'},
 });

@@ -9,6 +9,7 @@ import {
 import {FlatList} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {Step} from '../../../models';
+import {useElementSize} from '../../generic';
 import type {StepContext} from '../StepGuard';
 import {ScreenshotPage} from './ScreenshotPage';
 
@@ -33,6 +34,8 @@ export function ScreenshotPager({
   const listRef = useRef<FlatList<Step>>(null);
   const isMotionReduced = useReducedMotion();
   const [initialIndex] = useState(index);
+  const [listSize, handleLayout] = useElementSize();
+  const [isZoomed, setIsZoomed] = useState(false);
 
   useImperativeHandle(ref, () => ({
     showPage: pageIndex =>
@@ -48,6 +51,9 @@ export function ScreenshotPager({
       testID="screenshot-pager"
       horizontal
       pagingEnabled
+      // A drag pans an enlarged screenshot.
+      scrollEnabled={!isZoomed}
+      onLayout={handleLayout}
       data={steps}
       keyExtractor={step => step.id}
       renderItem={({item, index: pageIndex}) => (
@@ -55,7 +61,8 @@ export function ScreenshotPager({
           project={project}
           step={item}
           number={pageIndex + 1}
-          width={pageWidth}
+          size={{width: pageWidth, height: listSize?.height ?? 0}}
+          onZoomChange={setIsZoomed}
           isCurrent={pageIndex === index}
         />
       )}

@@ -87,7 +87,7 @@ export default {
   frame: {
     addTitle: 'Schritt hinzufügen',
     change: 'Bild ändern',
-    hint: 'Ziehe auf der Zeitleiste zu dem Bild, das der Schritt zeigen soll.',
+    hint: 'Wähle das Bild für diesen Schritt.',
     confirm: 'Dieses Bild verwenden',
   },
   highlight: {

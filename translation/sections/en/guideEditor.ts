@@ -83,7 +83,7 @@ export default {
   frame: {
     addTitle: 'Add step',
     change: 'Change frame',
-    hint: 'Drag along the timeline to the frame this step should show.',
+    hint: 'Choose the frame for this step.',
     confirm: 'Use this frame',
   },
   highlight: {

@@ -85,7 +85,7 @@ export default {
   frame: {
     addTitle: 'Añadir paso',
     change: 'Cambiar fotograma',
-    hint: 'Arrastra por la línea de tiempo hasta el fotograma de este paso.',
+    hint: 'Elige el fotograma de este paso.',
     confirm: 'Usar este fotograma',
   },
   highlight: {

@@ -88,7 +88,7 @@ export default {
   frame: {
     addTitle: 'Ajouter une étape',
     change: 'Changer d’image',
-    hint: 'Parcourez la chronologie jusqu’à l’image à afficher pour cette étape.',
+    hint: 'Choisissez l’image de cette étape.',
     confirm: 'Utiliser cette image',
   },
   highlight: {

@@ -86,7 +86,7 @@ export default {
   frame: {
     addTitle: 'Aggiungi passaggio',
     change: 'Cambia fotogramma',
-    hint: 'Trascina sulla timeline fino al fotogramma da mostrare.',
+    hint: 'Scegli il fotogramma del passaggio.',
     confirm: 'Usa questo fotogramma',
   },
   highlight: {

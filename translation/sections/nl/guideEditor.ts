@@ -86,7 +86,7 @@ export default {
   frame: {
     addTitle: 'Stap toevoegen',
     change: 'Beeld wijzigen',
-    hint: 'Sleep over de tijdlijn naar het beeld dat deze stap moet tonen.',
+    hint: 'Kies het beeld voor deze stap.',
     confirm: 'Dit beeld gebruiken',
   },
   highlight: {
