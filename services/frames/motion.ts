@@ -9,17 +9,20 @@ export type Motion = {
   support: number;
 };
 
+/** These bound the work per frame. */
 const PROBE_COUNT = 96;
+const SEARCH_PROBE_COUNT = 48;
+const MAX_CANDIDATE_COUNT = 3;
 /** Separates moving content from a glyph or a caret, whose few probes match anywhere. */
 const MIN_PROBE_COUNT = 20;
 /** The luma difference that separates a moved edge from a tint. */
 const MIN_PROBE_CONTRAST = 5;
+/** Of a probe's squared contrast. Separates resampling error from different content. */
+const MAX_SQUARED_ERROR_RATIO = 0.25;
 /** Separates a translation from the best accidental match. */
 const MIN_SUPPORT = 0.25;
 /** The search drops a shift once it is this many probes behind `MIN_SUPPORT`. */
 const SEARCH_SLACK = 1.25;
-const SEARCH_PROBE_COUNT = 48;
-const MAX_CANDIDATE_COUNT = 3;
 const SUBPIXEL_OFFSETS = [0, -0.25, 0.25, -0.5, 0.5];
 /** Its multiples, modulo 1, spread any number of probes evenly over the changed cells. */
 const GOLDEN_RATIO = 0.618034;
@@ -102,7 +105,9 @@ function searchAxis(
       const squaredContrast = contrasts[probe] * contrasts[probe];
       // Outside the frame the error is NaN, which fails this comparison.
       surplus +=
-        4 * squaredError < squaredContrast ? 1 - MIN_SUPPORT : -MIN_SUPPORT;
+        squaredError < MAX_SQUARED_ERROR_RATIO * squaredContrast
+          ? 1 - MIN_SUPPORT
+          : -MIN_SUPPORT;
     }
     if (surplus >= 0) {
       candidates.push({
@@ -115,17 +120,18 @@ function searchAxis(
   return candidates;
 }
 
-/** Applies the test of `searchAxis` to every probe, for a fractional `shift`. */
-function measureSupport(
+/** Applies the test of `searchAxis` to every probe, for a fractional `shift`. `fit` also rewards a small error. */
+function measureShift(
   {previousLuma, currentLuma, pixelIndices, contrasts}: Probes,
   stride: number,
   shift: number,
-): number {
+): Candidate & {fit: number} {
   const nearOffset = Math.floor(shift) * stride;
   const farOffset = nearOffset + stride;
   const farWeight = shift - Math.floor(shift);
   const nearWeight = 1 - farWeight;
   let matchCount = 0;
+  let fit = 0;
   for (let probe = 0; probe < pixelIndices.length; probe++) {
     const index = pixelIndices[probe];
     const arrivalError =
@@ -138,11 +144,15 @@ function measureSupport(
       farWeight * currentLuma[index + farOffset];
     const squaredError =
       arrivalError * arrivalError + departureError * departureError;
-    if (4 * squaredError < contrasts[probe] * contrasts[probe]) {
+    const margin =
+      MAX_SQUARED_ERROR_RATIO -
+      squaredError / (contrasts[probe] * contrasts[probe]);
+    if (margin > 0) {
       matchCount++;
+      fit += margin;
     }
   }
-  return matchCount / pixelIndices.length;
+  return {stride, shift, support: matchCount / pixelIndices.length, fit};
 }
 
 function compareSupport(first: Candidate, second: Candidate): number {
@@ -167,11 +177,9 @@ function refineCandidate(
   probes: Probes,
   {stride, shift}: Candidate,
 ): Candidate {
-  return SUBPIXEL_OFFSETS.map(offset => ({
-    stride,
-    shift: shift + offset,
-    support: measureSupport(probes, stride, shift + offset),
-  })).sort(compareSupport)[0];
+  return SUBPIXEL_OFFSETS.map(offset =>
+    measureShift(probes, stride, shift + offset),
+  ).reduce((best, candidate) => (candidate.fit > best.fit ? candidate : best));
 }
 
 /** Returns the vertical and horizontal translations that explain the change, by descending `support`. */

@@ -23,7 +23,7 @@ const MIN_RIPPLE_GROWTH = 1.3;
 /** Of the pressed area. Separates a highlight, which goes away, from content that appears. */
 const MAX_LASTING_RATIO = 0.5;
 /** Of the viewport. Separates the sparsest change of screen from what a keyframe redraws. */
-const MIN_TRANSITION_FRACTION = 0.012;
+const MIN_TRANSITION_FRACTION = 0.009;
 /** Of the new content. Separate a likely and a clear origin from a change all over the screen. */
 const MIN_LIKELY_ORIGIN_SHARE = 0.4;
 const MIN_CLEAR_ORIGIN_SHARE = 0.8;

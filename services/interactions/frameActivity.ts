@@ -13,7 +13,7 @@ import {toViewportRect, type Viewport} from './viewport';
 export const MAX_FRAME_GAP_MS = 110;
 
 /** Of the height. Separates the clock and the status icons from the app's top bar. */
-const STATUS_BAR_BOTTOM = 0.055;
+export const STATUS_BAR_BOTTOM = 0.055;
 /** Separates a scrollbar from a control at the right edge. */
 const MAX_SCROLLBAR_INSET_PX = 8;
 /** Separates the regions whose exact size matters, such as carets and glyphs, from larger ones. */

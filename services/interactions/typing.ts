@@ -51,7 +51,6 @@ function countEdits(line: TextLine, firstMs: number, lastMs: number): number {
 function startsUnseenTyping(line: TextLine, atMs: number): boolean {
   return (
     countEdits(line, atMs, atMs) > 0 &&
-    line.lastMs > atMs &&
     line.blinkCount > 0 &&
     line.advanceCount >= MIN_KEY_COUNT
   );

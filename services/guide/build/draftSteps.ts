@@ -4,6 +4,9 @@ import {draftInteraction} from './draftInteraction';
 import type {ReadScreen} from './screens';
 import type {StepDraft} from './stepDraft';
 
+/** Of a field's width. Separates the field itself from an icon inside it, such as Clear. */
+const MIN_FIELD_COVERAGE = 0.5;
+
 function getLabel({action}: StepDraft): string | undefined {
   if (action.type === 'tap') {
     return action.target.label ?? action.target.neighborLabel;
@@ -11,26 +14,39 @@ function getLabel({action}: StepDraft): string | undefined {
   return action.type === 'textEntry' ? action.label : undefined;
 }
 
+function isTapOnField(
+  tap: StepDraft,
+  {action, focusRect: field}: StepDraft,
+): boolean {
+  if (
+    action.type !== 'textEntry' ||
+    !field ||
+    !tap.focusRect ||
+    tap.nextScreenTitle
+  ) {
+    return false;
+  }
+  return (
+    containsPoint(field, getCenter(tap.focusRect)) &&
+    (tap.focusRect.w >= MIN_FIELD_COVERAGE * field.w ||
+      getLabel(tap) !== undefined)
+  );
+}
+
 /** A scroll is named after the control that is used next, and a tap on a field after that field. */
 function nameAfterNextStep(draft: StepDraft, next: StepDraft): StepDraft {
-  const {action, focusRect} = draft;
+  const {action} = draft;
   const label = getLabel(next);
-  const wasVisible = label !== undefined && draft.visibleTexts.includes(label);
-  if (action.type === 'scroll' && label && !wasVisible) {
+
+  if (
+    action.type === 'scroll' &&
+    label &&
+    !draft.visibleTexts.includes(label)
+  ) {
     return {...draft, action: {...action, label}, focusRect: next.focusRect};
   }
-  const isSameField =
-    next.action.type === 'textEntry' &&
-    focusRect &&
-    next.focusRect &&
-    containsPoint(next.focusRect, getCenter(focusRect));
-  // The text under the finger may be the field's value. A tap with neither text is on an icon such as Clear.
-  if (
-    action.type === 'tap' &&
-    isSameField &&
-    !draft.nextScreenTitle &&
-    (wasVisible || action.target.label)
-  ) {
+  // The text under the finger may be the field's value.
+  if (action.type === 'tap' && isTapOnField(draft, next)) {
     return {
       ...draft,
       action: {type: 'tap', target: {rect: action.target.rect, label}},
