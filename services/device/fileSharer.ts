@@ -28,9 +28,11 @@ function getMimeType(path: string): string {
 export const fileSharer: FileSharer = {
   async shareFiles(paths) {
     const mimeTypes = uniq(paths.map(getMimeType));
+    const urls = paths.map(toFileUri);
     await awaitNative(
       Share.open({
-        urls: paths.map(toFileUri),
+        // With `urls`, Android lists only the apps that accept several files at once.
+        ...(urls.length === 1 ? {url: urls[0]} : {urls}),
         type: mimeTypes.length === 1 ? mimeTypes[0] : '*/*',
         failOnCancel: false,
       }),
