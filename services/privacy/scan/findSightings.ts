@@ -12,7 +12,7 @@ import {
   type SensitiveMatch,
 } from '../detection';
 import type {Target} from '../tracking/trace';
-import {isMisreadBullets, repairCardNumbers} from './misreadText';
+import {isMisreadPhone, repairCardNumbers} from './misreadText';
 import {buildTextBlocks} from './textBlocks';
 
 /** In analysis pixels, along and across a line: the error of a word box plus that of a match. */
@@ -92,7 +92,10 @@ export async function findSightings(
         groupBy(matchedWords, word => word.rowIndex),
       ).map(rowWords => rowWords.map(word => word.rect).reduce(unionRects));
       const matchedText = text.slice(start, end);
-      if (!term && isMisreadBullets(matchedText, matchedWords)) {
+      if (
+        patternType === 'phone' &&
+        isMisreadPhone(matchedText, matchedWords, project)
+      ) {
         continue;
       }
       const value = term ?? matchedText;

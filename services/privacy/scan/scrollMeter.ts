@@ -4,6 +4,8 @@ import {toPixelRect, unionRects} from '../../video/rects';
 
 /** Separates a scroll from a transition that also moves some content. */
 const MIN_SCROLL_SUPPORT = 0.4;
+/** Separates a scrolling view from a ripple or a touch indicator that resembles a motion. */
+const MIN_VIEWPORT_PX = 48;
 /** Fractions of the viewport between two samples, so that each value is whole in one of them. */
 const VERTICAL_INTERVAL = 0.8;
 const HORIZONTAL_INTERVAL = 0.4;
@@ -62,7 +64,7 @@ export function createScrollMeter<Screen>(): ScrollMeter<Screen> {
         change.changedRects.reduce(unionRects),
         change.grid,
       );
-      viewportPx = Math.max(viewportPx, isVertical ? h : w);
+      viewportPx = Math.max(viewportPx, MIN_VIEWPORT_PX, isVertical ? h : w);
       const intervalPx =
         viewportPx * (isVertical ? VERTICAL_INTERVAL : HORIZONTAL_INTERVAL);
       if (

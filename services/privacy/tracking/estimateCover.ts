@@ -1,6 +1,6 @@
 import {uniqBy} from 'es-toolkit';
-import type {Rect} from '../../../models';
-import {unionRects} from '../../video/rects';
+import type {Point, Rect} from '../../../models';
+import {expandRect, unionRects} from '../../video/rects';
 import {isSliding, type ContentState} from './locateContent';
 import {
   getPlacedBox,
@@ -16,12 +16,23 @@ const MAX_ACCELERATION_RATIO = 2;
 const ZOOM_LEVELS_PER_STEP = 3;
 const MAX_ZOOM_LEVEL_COUNT = 6;
 
+/** The position error of a weak match or an estimate: a constant, and a fraction of the speed. */
+const UNCERTAINTY_PX = 1;
+const UNCERTAINTY_PER_SPEED = 0.25;
+
 export type CoverEstimate = {
   /** The most likely position. */
   placement: Placement;
-  /** Everywhere the content can be, in frame pixels. */
+  /** Everywhere the content can be, in frame pixels, the most likely area first. */
   boxes: Rect[];
 };
+
+export function addUncertainty(boxes: Rect[], velocity: Point): Rect[] {
+  const [errorX, errorY] = [velocity.x, velocity.y].map(
+    speed => UNCERTAINTY_PX + UNCERTAINTY_PER_SPEED * Math.abs(speed),
+  );
+  return boxes.map(box => expandRect(box, errorX, errorY));
+}
 
 /** Returns the row of `box`, from `box` to the edge of the frame that `headingX` points to. */
 function extendToEdge(box: Rect, headingX: number, frameWidth: number): Rect {

@@ -1,17 +1,10 @@
 import {maxBy, sortBy, uniqBy} from 'es-toolkit';
 import type {Point} from '../../../models';
 import type {Frame} from '../../interfaces';
+import {compareTemplate, type Match} from './compareTemplate';
+import {EXACT_SCORE, refineMatch, searchAxis} from './searchTemplate';
 import {
-  EXACT_SCORE,
-  refineMatch,
-  scorePlacement,
-  searchAxis,
-  type Match,
-} from './searchTemplate';
-import {
-  computeCorrelation,
   shiftPlacement,
-  subtractPlacements,
   zoomPlacement,
   type Placement,
   type Template,
@@ -31,6 +24,8 @@ const MAIN_SHIFT_BONUS = 0.1;
 const PHASE_SCORE_RANGE = 0.08;
 /** Separates the error of a prediction from a different position. */
 const POSITION_TOLERANCE_PX = 2;
+/** The rounding of a prediction. */
+const MAX_WEAK_OFFSET_PX = 0.5;
 /** In pixels per step. Separates moving content from the rounding of a position. */
 const MIN_SPEED = 0.75;
 /** Separates the shift that a zoom about the frame's centre causes from a slide. */
@@ -130,7 +125,7 @@ function isOtherContent(
     const origin = shiftPlacement(match.placement, {x: -x, y: -y});
     return (
       getDistance(origin, placement) > POSITION_TOLERANCE_PX &&
-      refineMatch(template, from, scorePlacement(template, from, origin))
+      refineMatch(template, from, compareTemplate(template, from, origin))
         .score >
         match.score - PHASE_SCORE_RANGE
     );
@@ -158,7 +153,7 @@ function findBestMatch(
           getDistance(placement, mainPlacement) === 0 ||
           isReachable(state, placement),
       )
-      .map(placement => scorePlacement(template, transition.to, placement)),
+      .map(placement => compareTemplate(template, transition.to, placement)),
     [match => -getRank(match)],
   );
   const matches: Match[] = [];
@@ -180,58 +175,67 @@ function findBestMatch(
   return maxBy(matches, getRank);
 }
 
-function scoreBestPart(
+function findBestPartMatch(
   {template, features}: ContentState,
   frame: Frame,
-  placement: Placement,
-): Match {
-  const scores = features.parts.map(part =>
-    computeCorrelation(template, frame, placement, part),
+  placements: Placement[],
+): Match | undefined {
+  return maxBy(
+    placements.flatMap(placement =>
+      features.parts.map(part =>
+        compareTemplate(template, frame, placement, part),
+      ),
+    ),
+    ({score}) => score,
   );
-  return {placement, score: Math.max(0, ...scores)};
 }
 
 /**
  * Returns where any part of the content is in `transition.to`. The frame's motion candidates
- * are tried first; the costly search runs only when they fail and `isSearchEnabled`.
+ * are tried first, and the costly search only when they fail. Content that `isLost` is not
+ * searched, and only a clear match finds it again.
  */
 export function locateContent(
   state: ContentState,
   transition: Transition,
-  isSearchEnabled: boolean,
+  isLost: boolean,
 ): Location | undefined {
   const predictions = predictPlacements(state, transition);
   const predictedMatch = findBestMatch(state, transition, predictions);
   if (predictedMatch && predictedMatch.score >= STRONG_SCORE) {
     return {placement: predictedMatch.placement, isCertain: true};
   }
-  const partMatch = maxBy(
-    predictions.map(placement =>
-      scoreBestPart(state, transition.to, placement),
-    ),
-    ({score}) => score,
+  const partMatch = findBestPartMatch(
+    state,
+    transition.to,
+    isLost ? [state.matchedPlacement] : predictions,
   );
   if (
-    partMatch?.placement === state.placement &&
+    partMatch?.placement === state.matchedPlacement &&
     partMatch.score >= EXACT_SCORE
   ) {
     return {placement: partMatch.placement, isCertain: true};
   }
-  const searchedMatch = isSearchEnabled
-    ? findBestMatch(state, transition, searchPlacements(state, transition.to))
-    : undefined;
+  if (isLost) {
+    return undefined;
+  }
+  const searchedMatch = findBestMatch(
+    state,
+    transition,
+    searchPlacements(state, transition.to),
+  );
   if (searchedMatch && searchedMatch.score >= STRONG_SCORE) {
     return {placement: searchedMatch.placement, isCertain: true};
   }
-  // A weak match far along an axis is more often other text than the content.
-  const zoomedMatch =
-    searchedMatch &&
-    !isSliding(subtractPlacements(searchedMatch.placement, state.placement))
-      ? searchedMatch
-      : undefined;
-  const weakMatch =
-    partMatch && partMatch.score >= PART_SCORE
-      ? partMatch
-      : predictedMatch ?? zoomedMatch;
-  return weakMatch && {placement: weakMatch.placement, isCertain: false};
+  if (partMatch && partMatch.score >= PART_SCORE) {
+    return {placement: partMatch.placement, isCertain: false};
+  }
+  // Refinement reaches a weak score on any paragraph, so a weak match counts only as predicted.
+  return predictedMatch &&
+    predictions.some(
+      placement =>
+        getDistance(placement, predictedMatch.placement) <= MAX_WEAK_OFFSET_PX,
+    )
+    ? {placement: predictedMatch.placement, isCertain: false}
+    : undefined;
 }

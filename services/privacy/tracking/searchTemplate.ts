@@ -2,8 +2,8 @@ import {maxBy} from 'es-toolkit';
 import type {Point} from '../../../models';
 import type {Frame} from '../../interfaces';
 import {getCenter} from '../../video/rects';
+import {compareTemplate, type Match} from './compareTemplate';
 import {
-  computeCorrelation,
   getPlacedBox,
   shiftPlacement,
   zoomPlacement,
@@ -19,8 +19,6 @@ const MIN_REFINABLE_SCORE = 0.25;
 const MAX_REFINEMENT_COUNT = 8;
 /** Separates a zoom from the gain in score that resampling alone can give. */
 const MIN_ZOOM_GAIN = 0.015;
-/** Bounds the size of a patch, at about 2.2 times the template on each side. */
-const MAX_ZOOM_LEVEL = 40;
 const HALF_PIXEL_SHIFTS: Point[] = [
   {x: 0, y: -0.5},
   {x: 0, y: 0.5},
@@ -30,22 +28,6 @@ const HALF_PIXEL_SHIFTS: Point[] = [
 /** A search drops a position once this many more probes disagree than agree. */
 const MAX_PROBE_DEFICIT = 2;
 const AXIS_CANDIDATE_COUNT = 3;
-
-export type Match = {placement: Placement; score: number};
-
-export function scorePlacement(
-  template: Template,
-  frame: Frame,
-  placement: Placement,
-): Match {
-  return {
-    placement,
-    score:
-      placement.zoomLevel > MAX_ZOOM_LEVEL
-        ? 0
-        : computeCorrelation(template, frame, placement),
-  };
-}
 
 /** Climbs from `match` to the nearest maximum of the score, in position and then in zoom. */
 export function refineMatch(
@@ -60,7 +42,7 @@ export function refineMatch(
   ): Match | undefined =>
     maxBy(
       placements
-        .map(placement => scorePlacement(template, frame, placement))
+        .map(placement => compareTemplate(template, frame, placement))
         .filter(({score}) => score > best.score + minGain),
       ({score}) => score,
     );

@@ -8,12 +8,6 @@ const ZOOM_STEP = 1.02;
 const MIN_WIDTH_PX = 20;
 /** Bounds the cost of one comparison: a larger template skips rows. */
 const MAX_SAMPLE_COUNT = 1000;
-/** Separates a faded glyph from the residue that an encoder leaves after it. */
-const MIN_CONTRAST_RATIO = 0.1;
-/** Separates a part that identifies the content from one that matches by chance. */
-const MIN_COMPARED_WIDTH_PX = 12;
-/** Per sample of a row. Separates texture from a plain surface. */
-const MIN_PATCH_VARIANCE = 64;
 
 /** The top-left corner of a template in frame pixels, and its zoom level. */
 export type Placement = Point & {zoomLevel: number};
@@ -81,11 +75,15 @@ export function createTemplate(frame: Frame, contentBox: Rect): Template {
   };
 }
 
+export function getScale(zoomLevel: number): number {
+  return ZOOM_STEP ** zoomLevel;
+}
+
 export function getPlacedBox(
   {box}: Template,
   {x, y, zoomLevel}: Placement,
 ): Rect {
-  const scale = ZOOM_STEP ** zoomLevel;
+  const scale = getScale(zoomLevel);
   return {x, y, w: box.w * scale, h: box.h * scale};
 }
 
@@ -113,7 +111,7 @@ export function zoomPlacement(
   levelCount: number,
   origin: Point,
 ): Placement {
-  const ratio = ZOOM_STEP ** levelCount;
+  const ratio = getScale(levelCount);
   return {
     x: origin.x + (x - origin.x) * ratio,
     y: origin.y + (y - origin.y) * ratio,
@@ -153,85 +151,16 @@ function renderPatch(
   return {width, height, values};
 }
 
-function getPatch(template: Template, zoomLevel: number, phase: Point): Patch {
+export function getPatch(
+  template: Template,
+  zoomLevel: number,
+  phase: Point,
+): Patch {
   const key = 4 * zoomLevel + 4 * phase.y + 2 * phase.x;
   let patch = template.patches.get(key);
   if (!patch) {
-    patch = renderPatch(template, ZOOM_STEP ** zoomLevel, phase);
+    patch = renderPatch(template, getScale(zoomLevel), phase);
     template.patches.set(key, patch);
   }
   return patch;
-}
-
-/**
- * Returns the normalized cross-correlation of `frame` and the template at `placement`, rounded
- * to half a pixel. `part` limits it to a rect in template pixels. Each row loses its own mean:
- * otherwise any two lines of text correlate, as dark stripes.
- */
-export function computeCorrelation(
-  template: Template,
-  frame: Frame,
-  placement: Placement,
-  part?: Rect,
-): number {
-  const x = Math.round(2 * placement.x) / 2;
-  const y = Math.round(2 * placement.y) / 2;
-  const left = Math.floor(x);
-  const top = Math.floor(y);
-  const patch = getPatch(template, placement.zoomLevel, {
-    x: x - left,
-    y: y - top,
-  });
-  const {box, rowStep} = template;
-  const scale = ZOOM_STEP ** placement.zoomLevel;
-  const {x: partX, y: partY, w, h} = part ?? {x: 0, y: 0, w: box.w, h: box.h};
-  const startColumn = Math.max(Math.round(partX * scale), 1 - left);
-  const columnCount =
-    Math.min(Math.round((partX + w) * scale), frame.width - 1 - left) -
-    startColumn;
-  const startRow =
-    Math.ceil(Math.max(Math.round(partY * scale), -top) / rowStep) * rowStep;
-  const endRow =
-    Math.min(Math.round((partY + h) * scale), frame.height - top) - 1;
-  if (columnCount < MIN_COMPARED_WIDTH_PX) {
-    return 0;
-  }
-  const {luma} = frame;
-  const lowerLuma = luma.subarray(frame.width);
-  const {values} = patch;
-  // After smoothing, every second column carries the whole signal.
-  const sampleCount = Math.ceil(columnCount / 2);
-  let covariance = 0;
-  let frameVariance = 0;
-  let patchVariance = 0;
-  for (let row = startRow; row < endRow; row += rowStep) {
-    let frameIndex = (top + row) * frame.width + left + startColumn;
-    let patchIndex = (row / rowStep) * patch.width + startColumn;
-    const endIndex = patchIndex + columnCount;
-    let leftValue = luma[frameIndex - 1] + lowerLuma[frameIndex - 1];
-    let frameSum = 0;
-    let patchSum = 0;
-    let frameSquares = 0;
-    let patchSquares = 0;
-    let products = 0;
-    for (; patchIndex < endIndex; patchIndex += 2, frameIndex += 2) {
-      const rightValue = luma[frameIndex + 1] + lowerLuma[frameIndex + 1];
-      const frameValue =
-        leftValue + 2 * (luma[frameIndex] + lowerLuma[frameIndex]) + rightValue;
-      leftValue = rightValue;
-      const patchValue = values[patchIndex];
-      frameSum += frameValue;
-      patchSum += patchValue;
-      frameSquares += frameValue * frameValue;
-      patchSquares += patchValue * patchValue;
-      products += frameValue * patchValue;
-    }
-    covariance += products - (frameSum * patchSum) / sampleCount;
-    frameVariance += frameSquares - (frameSum * frameSum) / sampleCount;
-    patchVariance += patchSquares - (patchSum * patchSum) / sampleCount;
-  }
-  return patchVariance > MIN_PATCH_VARIANCE * sampleCount &&
-    frameVariance > MIN_CONTRAST_RATIO ** 2 * patchVariance
-    ? covariance / Math.sqrt(frameVariance * patchVariance)
-    : 0;
 }

@@ -1,4 +1,4 @@
-import {isEqual} from 'es-toolkit';
+import {compact, isEqual} from 'es-toolkit';
 import type {Point, Rect, TimedRect} from '../../../models';
 import type {Frame} from '../../interfaces';
 import {
@@ -10,8 +10,8 @@ import {
   toNormalizedRect,
   unionRects,
 } from '../../video/rects';
-import {estimateCover} from './estimateCover';
-import {locateContent, type ContentState} from './locateContent';
+import {addUncertainty, estimateCover} from './estimateCover';
+import {locateContent, type ContentState, type Location} from './locateContent';
 import {
   createTemplate,
   getPlacedBox,
@@ -26,6 +26,7 @@ import {
   type Direction,
   type Transition,
 } from './transition';
+import {estimateZoomCover, isZoomSuspected} from './zoomCover';
 
 /** Added before the first and after the last frame that shows the content. */
 export const TIME_PADDING_MS = 250;
@@ -33,9 +34,6 @@ export const TIME_PADDING_MS = 250;
 const MAX_ANIMATION_GAP_MS = 200;
 /** Separates the rest of a transition from an animation that continues without the content. */
 const MAX_LOST_STEP_COUNT = 12;
-/** The position error of a weak match or an estimate: a constant, and a fraction of the speed. */
-const UNCERTAINTY_PX = 1;
-const UNCERTAINTY_PER_SPEED = 0.25;
 const AT_REST: Placement = {x: 0, y: 0, zoomLevel: 0};
 
 /** Content to follow. Coordinates are normalized. */
@@ -62,6 +60,8 @@ export type Trace = ContentState & {
   keyframes: Keyframe[];
   changedAtMs: number;
   lostStepCount: number;
+  /** Decided at the step in which the content was lost. */
+  isZooming: boolean;
   isEnded: boolean;
 };
 
@@ -90,17 +90,6 @@ function addKeyframe(trace: Trace, atMs: number, boxes: Rect[]): void {
   }
 }
 
-function addUncertainKeyframe(trace: Trace, atMs: number, boxes: Rect[]): void {
-  const [errorX, errorY] = [trace.velocity.x, trace.velocity.y].map(
-    speed => UNCERTAINTY_PX + UNCERTAINTY_PER_SPEED * Math.abs(speed),
-  );
-  addKeyframe(
-    trace,
-    atMs,
-    boxes.map(box => expandRect(box, errorX, errorY)),
-  );
-}
-
 /** Returns the forward and the backward trace of `target`, which `frame` shows. */
 export function startTraces(frame: Frame, target: Target): [Trace, Trace] {
   const uprightFrame = target.isSideways ? transposeFrame(frame) : frame;
@@ -125,6 +114,7 @@ export function startTraces(frame: Frame, target: Target): [Trace, Trace] {
       keyframes: [],
       changedAtMs: frame.atMs,
       lostStepCount: 0,
+      isZooming: false,
       isEnded: false,
     };
     addKeyframe(trace, frame.atMs, getContentBoxes(trace));
@@ -145,6 +135,48 @@ export function endTrace(trace: Trace, atMs: number): void {
 function moveTrace(trace: Trace, placement: Placement): void {
   trace.velocity = subtractPlacements(placement, trace.placement);
   trace.placement = placement;
+}
+
+function followMatch(
+  trace: Trace,
+  {placement, isCertain}: Location,
+  atMs: number,
+): void {
+  moveTrace(trace, placement);
+  trace.matchedPlacement = placement;
+  trace.watchedBox = getPlacedBox(trace.template, placement);
+  trace.lostStepCount = 0;
+  const boxes = getContentBoxes(trace);
+  addKeyframe(
+    trace,
+    atMs,
+    isCertain ? boxes : addUncertainty(boxes, trace.velocity),
+  );
+}
+
+function followEstimate(trace: Trace, transition: Transition): void {
+  if (trace.lostStepCount === 0) {
+    trace.isZooming = isZoomSuspected(trace, transition);
+  }
+  trace.lostStepCount++;
+  const {placement, boxes} = estimateCover(
+    trace,
+    transition,
+    trace.lostStepCount,
+  );
+  const zoomBox = trace.isZooming
+    ? estimateZoomCover(trace, transition, trace.lostStepCount)
+    : undefined;
+  moveTrace(trace, placement);
+  trace.watchedBox = zoomBox ?? boxes[0];
+  addKeyframe(
+    trace,
+    transition.atMs,
+    addUncertainty(
+      compact([...getContentBoxes(trace), ...boxes, zoomBox]),
+      trace.velocity,
+    ),
+  );
 }
 
 export function advanceTrace(trace: Trace, frameTransition: Transition): void {
@@ -168,27 +200,11 @@ export function advanceTrace(trace: Trace, frameTransition: Transition): void {
     trace.velocity = AT_REST;
   }
   trace.changedAtMs = atMs;
-  const location = locateContent(trace, transition, trace.lostStepCount === 0);
+  const location = locateContent(trace, transition, trace.lostStepCount > 0);
   if (location) {
-    moveTrace(trace, location.placement);
-    trace.matchedPlacement = location.placement;
-    trace.watchedBox = getPlacedBox(trace.template, location.placement);
-    trace.lostStepCount = 0;
-    (location.isCertain ? addKeyframe : addUncertainKeyframe)(
-      trace,
-      atMs,
-      getContentBoxes(trace),
-    );
+    followMatch(trace, location, atMs);
   } else {
-    trace.lostStepCount++;
-    const {placement, boxes} = estimateCover(
-      trace,
-      transition,
-      trace.lostStepCount,
-    );
-    moveTrace(trace, placement);
-    trace.watchedBox = boxes[0];
-    addUncertainKeyframe(trace, atMs, [...getContentBoxes(trace), ...boxes]);
+    followEstimate(trace, transition);
   }
 }
 

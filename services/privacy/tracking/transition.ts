@@ -11,6 +11,8 @@ export type Transition = {
   to: Frame;
   /** Candidate translations, best first. */
   shifts: Point[];
+  /** The fraction of the change that the first of `shifts` explains. */
+  shiftSupport: number;
   changedRects: Rect[];
 };
 
@@ -27,6 +29,7 @@ export function createTransition(
     from: direction === 1 ? earlierFrame : frame,
     to: direction === 1 ? frame : earlierFrame,
     shifts: motions.map(({dx, dy}) => ({x: direction * dx, y: direction * dy})),
+    shiftSupport: motions.at(0)?.support ?? 0,
     changedRects: changedRects.map(rect => toPixelRect(rect, frame)),
   };
 }
@@ -57,7 +60,7 @@ export function transposeFrame(frame: Frame): Frame {
 
 export function transposeTransition(transition: Transition): Transition {
   return {
-    atMs: transition.atMs,
+    ...transition,
     from: transposeFrame(transition.from),
     to: transposeFrame(transition.to),
     shifts: transition.shifts.map(({x, y}) => ({x: y, y: x})),
