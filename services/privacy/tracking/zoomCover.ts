@@ -10,6 +10,7 @@ import {
 import {compareTemplate} from './compareTemplate';
 import type {ContentState} from './locateContent';
 import {createTemplate, getPlacedBox, shiftPlacement} from './template';
+import {extractFeatures} from './templateFeatures';
 import type {Transition} from './transition';
 
 // An app that closes or a card that opens changes size and position too fast to be matched.
