@@ -63,8 +63,21 @@ function isRestart(activities: FrameActivity[], next: FrameActivity): boolean {
   );
 }
 
+function isContinuation(
+  {activities, lastFrame}: Burst,
+  next: FrameActivity,
+): boolean {
+  return (
+    next.atMs - lastFrame.atMs <= MAX_FRAME_GAP_MS &&
+    next.viewport.rotationDegrees === activities[0].viewport.rotationDegrees &&
+    activities.length < MAX_BURST_FRAME_COUNT &&
+    !isRestart(activities, next)
+  );
+}
+
 export function createBurstTracker(): BurstTracker {
   let openBurst: (Burst & {signature: ScreenSignature}) | undefined;
+  let lastActivityMs = -Infinity;
 
   function endBurst(): Burst | undefined {
     const burst = openBurst;
@@ -72,34 +85,40 @@ export function createBurstTracker(): BurstTracker {
     return burst;
   }
 
+  function extendBurst(
+    previousFrame: Frame,
+    frame: Frame,
+    activity: FrameActivity,
+  ): void {
+    openBurst ??= {
+      activities: [],
+      frameBefore: previousFrame,
+      firstFrame: frame,
+      lastFrame: frame,
+      idleMs: frame.atMs - lastActivityMs,
+      pathDistance: 0,
+      signature: getSignature(previousFrame),
+    };
+    const signature = getSignature(frame);
+    openBurst.activities.push(activity);
+    openBurst.lastFrame = frame;
+    openBurst.pathDistance += getSignatureDistance(
+      openBurst.signature,
+      signature,
+    );
+    openBurst.signature = signature;
+    lastActivityMs = frame.atMs;
+  }
+
   return {
     addFrame(previousFrame, frame, activity) {
-      if (activity.patches.every(isCaret)) {
-        return undefined;
+      const endedBurst =
+        openBurst && !isContinuation(openBurst, activity)
+          ? endBurst()
+          : undefined;
+      if (!activity.patches.every(isCaret)) {
+        extendBurst(previousFrame, frame, activity);
       }
-      const hasEnded =
-        openBurst &&
-        (frame.atMs - openBurst.lastFrame.atMs > MAX_FRAME_GAP_MS ||
-          openBurst.activities.length >= MAX_BURST_FRAME_COUNT ||
-          isRestart(openBurst.activities, activity));
-      const endedBurst = hasEnded ? endBurst() : undefined;
-      openBurst ??= {
-        activities: [],
-        frameBefore: previousFrame,
-        firstFrame: frame,
-        lastFrame: frame,
-        idleMs: frame.atMs - (endedBurst?.lastFrame.atMs ?? -Infinity),
-        pathDistance: 0,
-        signature: getSignature(previousFrame),
-      };
-      const signature = getSignature(frame);
-      openBurst.activities.push(activity);
-      openBurst.lastFrame = frame;
-      openBurst.pathDistance += getSignatureDistance(
-        openBurst.signature,
-        signature,
-      );
-      openBurst.signature = signature;
       return endedBurst;
     },
     endBurst,

@@ -53,6 +53,10 @@ export type CaretTracker = {
   getTextLines(): TextLine[];
 };
 
+function isGlyph({rect}: Patch): boolean {
+  return rect.w <= MAX_GLYPH_WIDTH_PX;
+}
+
 function hasCaretEvidence(line: TextLine): boolean {
   return line.blinkCount + line.advanceCount >= MIN_EVIDENCE_COUNT;
 }
@@ -79,7 +83,7 @@ function extendLine(line: TextLine, patch: Patch, atMs: number): void {
       atMs,
     ];
   }
-  if (rect.w <= MAX_GLYPH_WIDTH_PX) {
+  if (isGlyph(patch)) {
     const isAdvance = rect.x > line.caretRect.x && rightShiftPx > 0;
     const isRetreat = rightShiftPx < 0 && !isBlink;
     line.advanceCount += isAdvance ? 1 : 0;
@@ -91,61 +95,78 @@ function extendLine(line: TextLine, patch: Patch, atMs: number): void {
   line.lastMs = atMs;
 }
 
+function createLine({rect}: Patch, atMs: number): TextLine {
+  return {
+    rect,
+    firstCaretRect: rect,
+    caretRect: rect,
+    startMs: atMs,
+    lastMs: atMs,
+    blinkCount: 0,
+    advanceCount: 0,
+    editTimesMs: [],
+  };
+}
+
+/** Makes room for one more line: drops an outdated one, or else one that shows no caret. */
+function evictLine(lines: TextLine[], atMs: number): TextLine[] {
+  if (lines.length < MAX_LINE_COUNT) {
+    return lines;
+  }
+  const evictedLine =
+    lines.find(line => atMs - line.lastMs > EDIT_HISTORY_MS) ??
+    lines.find(line => line.blinkCount === 0 && !hasCaretEvidence(line)) ??
+    lines[0];
+  return lines.filter(line => line !== evictedLine);
+}
+
 /** Follows carets: thin bars that blink in place and advance with each character. */
 export function createCaretTracker(): CaretTracker {
   let lines: TextLine[] = [];
   let transitionMs = -Infinity;
 
+  /** A transition starts no line, and only a glyph shows that an earlier line is still there. */
+  function isTransitionFragment(
+    patch: Patch,
+    line: TextLine | undefined,
+    atMs: number,
+  ): boolean {
+    const tailEndMs = transitionMs + TRANSITION_TAIL_MS;
+    if (!line) {
+      return atMs <= tailEndMs;
+    }
+    const isUnseenSince =
+      line.startMs < transitionMs && line.lastMs <= tailEndMs;
+    return (
+      (atMs <= tailEndMs || isUnseenSince) &&
+      !(hasCaretEvidence(line) && isGlyph(patch))
+    );
+  }
+
   function addPatch(patch: Patch, {atMs, patches}: FrameActivity): void {
     const isLoneCaret =
       isCaret(patch) && patches.length <= MAX_BLINK_PATCH_COUNT;
-
-    let line = lines.find(
-      candidate =>
-        atMs - candidate.lastMs <= LINE_TIMEOUT_MS &&
-        continuesLine(candidate, patch),
+    const knownLine = lines.find(
+      line =>
+        atMs - line.lastMs <= LINE_TIMEOUT_MS && continuesLine(line, patch),
     );
-    // A transition starts no line, and only a small change shows that an earlier line is still there.
-    const followsTransition =
-      atMs - transitionMs <= TRANSITION_TAIL_MS ||
-      (line !== undefined &&
-        line.lastMs <= transitionMs + TRANSITION_TAIL_MS &&
-        line.startMs < transitionMs);
     if (
-      followsTransition &&
-      !isLoneCaret &&
-      !(line && hasCaretEvidence(line) && patch.rect.w <= MAX_GLYPH_WIDTH_PX)
+      (!knownLine && !isGlyph(patch)) ||
+      (!isLoneCaret && isTransitionFragment(patch, knownLine, atMs))
     ) {
       return;
     }
-    if (!line && patch.rect.w <= MAX_GLYPH_WIDTH_PX) {
-      const {rect} = patch;
-      line = {
-        rect,
-        firstCaretRect: rect,
-        caretRect: rect,
-        startMs: atMs,
-        lastMs: atMs,
-        blinkCount: 0,
-        advanceCount: 0,
-        editTimesMs: [],
-      };
-      if (lines.length >= MAX_LINE_COUNT) {
-        const evictedLine =
-          lines.find(
-            candidate =>
-              candidate.blinkCount === 0 && !hasCaretEvidence(candidate),
-          ) ?? lines[0];
-        lines = lines.filter(candidate => candidate !== evictedLine);
-      }
-      lines.push(line);
+    const line = knownLine ?? createLine(patch, atMs);
+    if (!knownLine) {
+      lines = [...evictLine(lines, atMs), line];
     }
-    if (line) {
-      const followsPause =
-        atMs === line.startMs || atMs - line.lastMs >= MIN_BLINK_INTERVAL_MS;
-      line.blinkCount += isLoneCaret && followsPause ? 1 : 0;
-      extendLine(line, patch, atMs);
+    if (
+      isLoneCaret &&
+      (!knownLine || atMs - line.lastMs >= MIN_BLINK_INTERVAL_MS)
+    ) {
+      line.blinkCount++;
     }
+    extendLine(line, patch, atMs);
   }
 
   return {

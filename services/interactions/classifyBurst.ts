@@ -32,6 +32,7 @@ function isScroll({
   translation,
   press,
   opensPanel,
+  isOverlay,
   viewport,
 }: BurstFeatures): boolean {
   if (!translation?.hasFixedBounds || (press && opensPanel)) {
@@ -40,8 +41,10 @@ function isScroll({
   const isNavigation =
     translation.dx !== 0 &&
     translation.bounds.y < TOP_BAR_BOTTOM * viewport.height;
+  const isSlidingOverlay = translation.dy !== 0 && isOverlay;
   return (
     !isNavigation &&
+    !isSlidingOverlay &&
     translation.durationMs >=
       (press || opensPanel ? MAX_PANEL_ANIMATION_MS : MIN_SCROLL_MS)
   );

@@ -79,18 +79,18 @@ function getMaxNextHeight({w, h}: Rect): number {
 }
 
 function followHighlight(activities: FrameActivity[]): Highlight | undefined {
-  let press: Highlight | undefined;
+  let highlight: Highlight | undefined;
   for (const {patches: allPatches, viewport} of activities) {
     const patches = allPatches.filter(
       patch =>
         !isBottomPanel(patch, viewport) &&
-        (press ? !isCaret(patch) : !isSliver(patch)),
+        (highlight ? !isCaret(patch) : !isSliver(patch)),
     );
     const largestPatch = maxBy(patches, patch => patch.areaPx);
     if (!largestPatch) {
       continue;
     }
-    const knownRect: Rect = press?.rect ?? largestPatch.rect;
+    const knownRect: Rect = highlight?.rect ?? largestPatch.rect;
     const adjacentPatches = patches.filter(patch =>
       areAdjacent(knownRect, patch.rect),
     );
@@ -98,24 +98,24 @@ function followHighlight(activities: FrameActivity[]): Highlight | undefined {
       getChangedArea(adjacentPatches) <
       MIN_PRESS_SHARE * getChangedArea(patches)
     ) {
-      return press;
+      return highlight;
     }
     const rect = unionRects(knownRect, getBounds(adjacentPatches));
     if (
       !isControlSized(rect, viewport) ||
-      (press && rect.h > getMaxNextHeight(press.rect))
+      (highlight && rect.h > getMaxNextHeight(highlight.rect))
     ) {
-      return press;
+      return highlight;
     }
-    press = {
-      contactRect: press?.contactRect ?? rect,
+    highlight = {
+      contactRect: highlight?.contactRect ?? rect,
       rect,
       isFaint:
-        (press?.isFaint ?? true) &&
+        (highlight?.isFaint ?? true) &&
         adjacentPatches.every(patch => patch.isFaint),
     };
   }
-  return press;
+  return highlight;
 }
 
 /** Returns the small highlight that precedes any larger change, and follows it while it spreads. */

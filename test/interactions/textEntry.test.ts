@@ -112,6 +112,31 @@ it('finds typing that starts before the caret has blinked', async () => {
   ).toMatchObject([{kind: 'textEntry', atMs: 2000}]);
 });
 
+it('continues an entry after a long pause', async () => {
+  const typing = drawTyping();
+  const background = [...FORM, createValue(FIRST_FIELD, 4)];
+  const pause = range(40).map(index =>
+    drawFrame(
+      3000 + 500 * index,
+      index % 2 ? [...background, createCaret(FIRST_FIELD, 4)] : background,
+    ),
+  );
+  const laterKeys = typing
+    .slice(8)
+    .map(frame => ({...frame, atMs: frame.atMs + 20000}));
+
+  const interactions = await detectInFrames([
+    ...FOCUSED_FRAMES,
+    ...typing.slice(0, 8),
+    ...pause,
+    ...laterKeys,
+  ]);
+
+  expect(interactions).toMatchObject([
+    {kind: 'textEntry', atMs: 2000, endMs: 23500},
+  ]);
+});
+
 it('fits targetRect to the field', async () => {
   const [{targetRect}] = await detectInFrames([
     ...FOCUSED_FRAMES,

@@ -109,6 +109,10 @@ export async function rebuildGuide(
     generatedSteps.push(await createStep(job, draft, narrations[index]));
     onProgress((index + 1) / drafts.length);
   }
+  storage.interactions.saveRecords(
+    project.id,
+    locateTaps(interactions, drafts),
+  );
   await yieldIfDue();
 
   // The user may have edited a step or the title in the meantime, so both are read again.
@@ -116,10 +120,7 @@ export async function rebuildGuide(
     project.id,
     replaceUnlockedSteps(storage.steps.listRecords(project.id), generatedSteps),
   );
-  storage.interactions.saveRecords(
-    project.id,
-    locateTaps(interactions, drafts),
-  );
+
   const title = suggestProjectTitle(drafts, getTranslator(project.language));
   if (title && !storage.projects.getProject(project.id).isTitleEdited) {
     storage.projects.updateProject(project.id, {title});
