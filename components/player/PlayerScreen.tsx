@@ -14,6 +14,8 @@ type PlayerScreenProps = ComponentProps<typeof Screen> & {
   player: ReactNode;
   /** The player's share of the height, 0–1, while it is above `children`. */
   playerHeightRatio: number;
+  /** Takes precedence over `playerHeightRatio`. */
+  minPanelHeight?: number;
 };
 
 /** `Screen` already keeps its content clear of the safe areas. */
@@ -25,6 +27,7 @@ export function PlayerScreen({
   mode,
   player,
   playerHeightRatio,
+  minPanelHeight,
   footer,
   children,
   ...screenProps
@@ -49,7 +52,12 @@ export function PlayerScreen({
           ]}>
           {player}
         </View>
-        <View style={isBeside ? {width} : {flex: 1 - playerHeightRatio}}>
+        <View
+          style={
+            isBeside
+              ? {width}
+              : {flex: 1 - playerHeightRatio, minHeight: minPanelHeight}
+          }>
           {children}
           {isBeside && (
             <SafeAreaInsetsContext value={NO_INSETS}>

@@ -11,12 +11,14 @@ import {
   Screen,
   useProcessingProgress,
   useRootNavigation,
+  useServices,
 } from '../generic';
 
 /** Replaces the review while the project's suggestions are incomplete. */
 export function NotReadyScreen({project}: {project: Project}): ReactElement {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
+  const {processing} = useServices();
   const progress = useProcessingProgress(project.id);
   const backButton = (
     <Button
@@ -34,6 +36,10 @@ export function NotReadyScreen({project}: {project: Project}): ReactElement {
           tone="error"
           title={t('privacyReview.notReady.failedTitle')}
           message={describeError(project.errorCode).message}>
+          <Button
+            label={t('common.retry')}
+            onPress={() => processing.startProcessing(project.id)}
+          />
           {backButton}
         </EmptyState>
       ) : (

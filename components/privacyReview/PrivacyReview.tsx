@@ -31,11 +31,14 @@ import {useMaskActions} from './useMaskActions';
 import {useMaskSelection} from './useMaskSelection';
 import {ReviewPlayer} from './video/ReviewPlayer';
 
-/** On a regular phone, the rest of the height matches the options sheet. */
+/** Leaves three rows visible on a regular phone. */
 const PLAYER_HEIGHT_RATIO = 0.61;
 
 /** Enlarged rows need more of the height. */
 const LARGE_TEXT_PLAYER_HEIGHT_RATIO = 0.5;
+
+/** How far the options sheet reaches above the footer, at the default text size. */
+const OPTIONS_SHEET_OVERLAP_PT = 236;
 
 /** The review opens on the frame of the list's first row. */
 function getInitialTimeMs(masks: Mask[]): number {
@@ -112,6 +115,7 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
         )
       }
       playerHeightRatio={isDrawing ? 1 : playerHeightRatio}
+      minPanelHeight={areOptionsOpen ? OPTIONS_SHEET_OVERLAP_PT : 0}
       player={
         <ReviewPlayer
           project={project}

@@ -11,6 +11,8 @@ export type MaskActions = {
   setMaskStyle(mask: Mask, style: MaskStyle): void;
   setMaskRect(mask: Mask, timeMs: number, rect: Rect): void;
   setMaskRange(mask: Mask, range: TimeRange): void;
+  /** Offers Undo for a shorter range: a scrub can grab a handle by accident and expose the value. */
+  dragMaskRange(mask: Mask, range: TimeRange): void;
   /** Offers Undo. */
   deleteMask(mask: Mask): void;
 };
@@ -51,6 +53,17 @@ export function useMaskActions(projectId: string): MaskActions {
       runEdit(() => privacy.setMaskRect(projectId, id, timeMs, rect)),
     setMaskRange: ({id}, range) =>
       runEdit(() => privacy.setMaskRange(projectId, id, range)),
+    dragMaskRange: ({id, startMs, endMs}, range) =>
+      runEdit(() => {
+        privacy.setMaskRange(projectId, id, range);
+        if (range.startMs > startMs || range.endMs < endMs) {
+          showUndo(t('privacyReview.maskShortened'), () =>
+            runEdit(() =>
+              privacy.setMaskRange(projectId, id, {startMs, endMs}),
+            ),
+          );
+        }
+      }),
     deleteMask: ({id}) =>
       runEdit(() => {
         const deletedMask = privacy.deleteMask(projectId, id);

@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {isEqual, pick} from 'es-toolkit';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
@@ -16,14 +17,14 @@ import {usePlaybackState, type Playback} from '../player';
 
 type StepStripProps = {project: Project; playback: Playback};
 
-type StepTileProps = StepStripProps & {step: Step; number: number};
+type StepTileProps = {
+  project: Pick<Project, 'width' | 'height' | 'orientationChanges'>;
+  playback: Playback;
+  step: Step;
+  number: number;
+};
 
-function StepTile({
-  project,
-  playback,
-  step,
-  number,
-}: StepTileProps): ReactElement {
+const StepTile = memo(({project, playback, step, number}: StepTileProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const isWide = useIsWideLayout();
@@ -50,11 +51,18 @@ function StepTile({
       </StepImage>
     </TouchableRipple>
   );
-}
+}, isEqual);
 
 /** The steps' screenshots. A tap seeks to the step's frame. */
 export function StepStrip({project, playback}: StepStripProps): ReactElement {
   const styles = useStyles();
+
+  // `project` changes with every keystroke in the Guide Editor, which opens above this screen.
+  const frameGeometry = pick(project, [
+    'width',
+    'height',
+    'orientationChanges',
+  ]);
   return (
     <FlatList
       horizontal
@@ -62,7 +70,7 @@ export function StepStrip({project, playback}: StepStripProps): ReactElement {
       keyExtractor={step => step.id}
       renderItem={({item, index}) => (
         <StepTile
-          project={project}
+          project={frameGeometry}
           playback={playback}
           step={item}
           number={index + 1}

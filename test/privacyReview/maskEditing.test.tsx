@@ -78,6 +78,16 @@ it.each([
   expect(listMasks()[0]).toMatchObject(expectedRange);
 });
 
+it('offers Undo when a handle shortens a mask', async () => {
+  const {listMasks} = await renderReview({masks: [MASK]});
+  await pressButton(/E-mail/);
+  await performAccessibilityAction('Mask end', 'decrement');
+
+  await pressButton('Undo');
+
+  expect(listMasks()[0].endMs).toBe(6000);
+});
+
 it('moves the whole path of a tracked mask', async () => {
   const track = [
     {startMs: 3000, endMs: 5000, rect: {...MASK.rect, y: 0.2}},

@@ -99,7 +99,7 @@ export function ReviewPlayer({
               startMs: t('privacyReview.startHandle'),
               endMs: t('privacyReview.endHandle'),
             },
-            onChange: range => actions.setMaskRange(selectedMask, range),
+            onChange: range => actions.dragMaskRange(selectedMask, range),
           }
         }>
         <MaskLane masks={masks} durationMs={project.durationMs} />

@@ -3,6 +3,8 @@ import type {AppPage} from '../../browser';
 import {createProjectSetup, waitForFilmstrip} from '../sampleProject';
 import type {Scene} from '../scene';
 
+const SHEET_OPENING_MS = 500;
+
 const UNREVIEWED_PROJECT = createProjectSetup();
 
 async function openReview(app: AppPage): Promise<void> {
@@ -10,6 +12,19 @@ async function openReview(app: AppPage): Promise<void> {
   await app.page.getByText(app.t('privacyReview.title')).click();
   await app.page.getByLabel(app.t('player.zoomIn')).waitFor();
   await waitForFilmstrip(app);
+}
+
+/** Playwright scrolls to a target that is still off screen, which would displace an opening sheet. */
+async function waitForSheet(
+  {page}: AppPage,
+  role: 'radiogroup' | 'textbox',
+): Promise<void> {
+  await page.waitForFunction(
+    element =>
+      element && element.getBoundingClientRect().bottom < window.innerHeight,
+    await page.getByRole(role).elementHandle(),
+  );
+  await page.waitForTimeout(SHEET_OPENING_MS);
 }
 
 async function expandFirstGroup(app: AppPage): Promise<void> {
@@ -34,13 +49,14 @@ async function startDrawing(app: AppPage): Promise<void> {
 async function addRegion(app: AppPage): Promise<void> {
   await startDrawing(app);
   await app.pressButton(app.t('privacyReview.drawing.addCentered'));
+  await waitForSheet(app, 'radiogroup');
 }
 
 async function submitTerm(app: AppPage, term: string): Promise<void> {
   await openReview(app);
   await app.pressButton(app.t('privacyReview.terms.open'));
-  await app.page.getByRole('textbox').click();
-  await app.page.keyboard.insertText(term);
+  await waitForSheet(app, 'textbox');
+  await app.page.getByRole('textbox').fill(term);
   await app.pressButton(app.t('privacyReview.terms.submit'));
 }
 

@@ -83,6 +83,8 @@ export const scenes: Scene[] = [
   },
   {
     name: 'detail-video-missing',
+    // The browser logs the failed request for the video.
+    isConsoleErrorExpected: true,
     ...createProjectSetup(
       {},
       ({services: {storage}, projectIds: [projectId]}) =>

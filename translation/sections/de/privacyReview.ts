@@ -9,6 +9,7 @@ export default {
   addRegion: 'Neuer Bereich',
   regionTitle: 'Bereich {{number}}',
   regionDeleted: 'Bereich gelöscht',
+  maskShortened: 'Maske gekürzt',
   appearanceCount_one: '{{count}} Stelle',
   appearanceCount_other: '{{count}} Stellen',
   appearanceTitle: 'Stelle {{number}}',

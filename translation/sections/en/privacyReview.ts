@@ -9,6 +9,7 @@ export default {
   addRegion: 'Add region',
   regionTitle: 'Region {{number}}',
   regionDeleted: 'Region deleted',
+  maskShortened: 'Mask shortened',
   appearanceCount_one: '{{count}} appearance',
   appearanceCount_other: '{{count}} appearances',
   appearanceTitle: 'Appearance {{number}}',

@@ -9,6 +9,7 @@ export default {
   addRegion: 'Añadir zona',
   regionTitle: 'Zona {{number}}',
   regionDeleted: 'Zona eliminada',
+  maskShortened: 'Máscara acortada',
   appearanceCount_one: '{{count}} aparición',
   appearanceCount_other: '{{count}} apariciones',
   appearanceTitle: 'Aparición {{number}}',

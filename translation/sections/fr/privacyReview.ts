@@ -9,6 +9,7 @@ export default {
   addRegion: 'Ajouter une zone',
   regionTitle: 'Zone {{number}}',
   regionDeleted: 'Zone supprimée',
+  maskShortened: 'Masque raccourci',
   appearanceCount_one: '{{count}} apparition',
   appearanceCount_other: '{{count}} apparitions',
   appearanceTitle: 'Apparition {{number}}',

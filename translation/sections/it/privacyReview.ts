@@ -9,6 +9,7 @@ export default {
   addRegion: 'Aggiungi area',
   regionTitle: 'Area {{number}}',
   regionDeleted: 'Area eliminata',
+  maskShortened: 'Maschera accorciata',
   appearanceCount_one: '{{count}} occorrenza',
   appearanceCount_other: '{{count}} occorrenze',
   appearanceTitle: 'Occorrenza {{number}}',

@@ -9,6 +9,7 @@ export default {
   addRegion: 'Nieuw gebied',
   regionTitle: 'Gebied {{number}}',
   regionDeleted: 'Gebied verwijderd',
+  maskShortened: 'Masker ingekort',
   appearanceCount_one: '{{count}} keer',
   appearanceCount_other: '{{count}} keer',
   appearanceTitle: 'Moment {{number}}',
