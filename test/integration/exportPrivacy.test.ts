@@ -32,6 +32,9 @@ const SCREEN_VALUES = [
   'rita.cole@example.com',
 ];
 
+/** Exporting every format renders four videos. */
+const EXPORT_TIMEOUT_MS = 600000;
+
 const EMBEDDED_IMAGE = /data:image\/jpeg;base64,([^"]+)/g;
 
 /** Returns the text of the files that `writeFiles` puts into a new directory. */
@@ -172,7 +175,7 @@ describe('a processed recording with every suggestion accepted', () => {
 
     beforeAll(async () => {
       pathsByFormat = await exportEveryFormat(true);
-    });
+    }, EXPORT_TIMEOUT_MS);
 
     it.each(exportFormatSchema.options)('shows no value in %s', format => {
       expect(findScreenValues(pathsByFormat.get(format))).toEqual([]);
@@ -184,7 +187,7 @@ describe('a processed recording with every suggestion accepted', () => {
 
     beforeAll(async () => {
       pathsByFormat = await exportEveryFormat(false);
-    });
+    }, EXPORT_TIMEOUT_MS);
 
     it.each(exportFormatSchema.options)('shows the number in %s', format => {
       expect(findScreenValues(pathsByFormat.get(format))).toContain(

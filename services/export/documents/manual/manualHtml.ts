@@ -7,7 +7,6 @@ import {METRICS, SHARED_STYLES} from '../sharedStyles';
 import {renderStepCard} from '../stepCard';
 import {CONTENTS_COLUMN_COUNT, paginateManual, type Block} from './paginate';
 import {
-  FOOTER_HEIGHT_PX,
   getPageGeometry,
   PAGE_MARGIN_PX,
   type PageGeometry,

@@ -21,7 +21,7 @@ const MIN_PIXELS_PER_POINT = 1.25;
 const ROUNDING_ALLOWANCE_PX = 2;
 
 export const PAGE_MARGIN_PX = 48;
-export const FOOTER_HEIGHT_PX = 32;
+const FOOTER_HEIGHT_PX = 32;
 
 export type PageGeometry = {
   sheetWidthPx: number;
