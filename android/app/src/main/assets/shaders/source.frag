@@ -1,7 +1,7 @@
 #version 100
 #extension GL_OES_EGL_image_external : require
 
-// Copies a decoded frame, cropped and rotated by uTextureMatrix.
+// Copies a decoded or captured frame, cropped and rotated by uTextureMatrix.
 precision highp float;
 
 uniform samplerExternalOES uTexture;
