@@ -4,7 +4,7 @@ import LayoutList from 'lucide-react-native/icons/layout-list';
 import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Platform, Pressable, View} from 'react-native';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -19,6 +19,9 @@ const TABS = {
   Record: {icon: CircleDot, labelKey: 'common.tabs.record'},
   Settings: {icon: Settings, labelKey: 'common.tabs.settings'},
 } as const;
+
+/** VoiceOver announces tabs only inside a `tabbar`, a role that Android lacks. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({
   state,
@@ -45,7 +48,7 @@ export function TabBar({
           paddingBottom: insets.bottom,
         },
       ]}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_BAR_ROLE} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const {icon, labelKey} = TABS[route.name as keyof TabParamList];
           const isSelected = index === state.index;

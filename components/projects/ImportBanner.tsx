@@ -142,5 +142,5 @@ export function ImportBanner({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
-  description: {flex: 1},
+  description: {flex: 1, paddingVertical: 6},
 });

@@ -9,6 +9,7 @@ import {
   Card,
   EmptyState,
   NumberBox,
+  ScrollColumn,
   useIsShortWindow,
   useProject,
 } from '../generic';
@@ -21,12 +22,9 @@ const BROADCAST_INSTRUCTION_KEYS = [
   'record.broadcast.comeBack',
 ] as const;
 
-function LargeIndicator(): ReactElement {
-  return (
-    <RecordingIndicator
-      size={useIsShortWindow() ? 40 : 112}
-      color="recordingIndicator"
-    />
+function LargeIndicator(): ReactElement | null {
+  return useIsShortWindow() ? null : (
+    <RecordingIndicator size={96} color="recordingIndicator" />
   );
 }
 
@@ -38,22 +36,25 @@ export function ActiveRecording({
   const {t} = useTranslation();
   const hasMic = useProject(projectId)?.hasMic;
   return (
-    <EmptyState
-      illustration={<LargeIndicator />}
-      title={t('record.active.title')}
-      message={t('record.active.message')}>
-      <View style={styles.centered}>
-        {hasMic ? (
-          <Badge icon={Mic} label={t('record.active.withNarration')} />
-        ) : (
-          <Badge
-            icon={MicOff}
-            tone="neutral"
-            label={t('record.active.withoutNarration')}
-          />
-        )}
-      </View>
-    </EmptyState>
+    <ScrollColumn contentStyle={styles.column}>
+      <EmptyState
+        isInline
+        illustration={<LargeIndicator />}
+        title={t('record.active.title')}
+        message={t('record.active.message')}>
+        <View style={styles.centered}>
+          {hasMic ? (
+            <Badge icon={Mic} label={t('record.active.withNarration')} />
+          ) : (
+            <Badge
+              icon={MicOff}
+              tone="neutral"
+              label={t('record.active.withoutNarration')}
+            />
+          )}
+        </View>
+      </EmptyState>
+    </ScrollColumn>
   );
 }
 
@@ -79,6 +80,7 @@ export function ActiveBroadcast(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  column: {justifyContent: 'center'},
   centered: {alignItems: 'center'},
   instructions: {gap: 16, padding: 16},
   instruction: {flexDirection: 'row', alignItems: 'center', gap: 12},

@@ -1,3 +1,4 @@
+import {union} from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -57,7 +58,12 @@ export function CaptureCheckList({
     }
   });
 
-  return CHECK_KEYS.map(key => {
+  // A failed check disables the record buttons, so it comes first, where a small screen shows it.
+  const failedKeys = (checks ?? [])
+    .filter(({result}) => result === 'fail')
+    .map(({key}) => key);
+
+  return union(failedKeys, CHECK_KEYS).map(key => {
     const check = checks?.find(candidate => candidate.key === key);
     const title = t(`record.checks.${key}`);
     const result = check?.result ?? 'pending';

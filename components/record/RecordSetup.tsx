@@ -14,6 +14,7 @@ import {
   SectionLabel,
   SwitchRow,
   useAction,
+  useIsLargeText,
   useServices,
   useSettings,
 } from '../generic';
@@ -28,6 +29,7 @@ type RecordSetupProps = {availability: CaptureAvailability | undefined};
 export function RecordSetup({availability}: RecordSetupProps): ReactElement {
   const {t} = useTranslation();
   const {platform, recording, storage} = useServices();
+  const isLargeText = useIsLargeText();
   const {isMicrophoneEnabled} = useSettings();
   const {
     data: checks,
@@ -57,15 +59,17 @@ export function RecordSetup({availability}: RecordSetupProps): ReactElement {
     }
   });
 
+  const buttons = (
+    <RecordButtons
+      isDisabled={!canRecord || isStarting}
+      onRecordInApp={() => startCapture(recording.startRecording)}
+      onRecordOtherApp={() => startCapture(recording.startBroadcast)}
+    />
+  );
+
+  // Enlarged buttons scroll with the page: in the footer they would cover most of it.
   return (
-    <Screen
-      footer={
-        <RecordButtons
-          isDisabled={!canRecord || isStarting}
-          onRecordInApp={() => startCapture(recording.startRecording)}
-          onRecordOtherApp={() => startCapture(recording.startBroadcast)}
-        />
-      }>
+    <Screen footer={!isLargeText && buttons}>
       {/* The key scrolls back to the top, where a failure is reported. */}
       <ScrollColumn key={startErrorCode}>
         <PageHeading>{t('common.tabs.record')}</PageHeading>
@@ -98,11 +102,12 @@ export function RecordSetup({availability}: RecordSetupProps): ReactElement {
           style={styles.guidance}>
           {`${t('record.broadcast.question')} ${t(STOP_BROADCAST_KEY)}`}
         </AppText>
+        {isLargeText && buttons}
       </ScrollColumn>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  guidance: {paddingHorizontal: PAGE_PADDING, paddingTop: 8},
+  guidance: {paddingHorizontal: PAGE_PADDING, paddingVertical: 8},
 });

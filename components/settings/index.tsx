@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PAGE_PADDING} from '../../stylesheets';
 import {
-  AppText,
   ListRow,
   PageHeading,
   Screen,
@@ -30,7 +29,7 @@ export function SettingsScreen(): ReactElement {
         <DefaultsSection />
         <SectionLabel>{t('settings.storage.heading')}</SectionLabel>
         <StorageBreakdown />
-        <SectionLabel>{t('settings.aboutHeading')}</SectionLabel>
+        <SectionLabel>{t('settings.aboutHeading', {appVersion})}</SectionLabel>
         <ListRow
           title={t('settings.privacy.heading')}
           hasChevron
@@ -43,9 +42,6 @@ export function SettingsScreen(): ReactElement {
         />
         <View style={styles.footer}>
           <DeleteAllDataButton />
-          <AppText variant="caption" color="secondaryText" isCentered>
-            {t('settings.version', {appVersion})}
-          </AppText>
         </View>
       </ScrollColumn>
     </Screen>
@@ -53,5 +49,5 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: {gap: 12, paddingHorizontal: PAGE_PADDING, paddingTop: 16},
+  footer: {paddingHorizontal: PAGE_PADDING, paddingTop: 16},
 });

@@ -36,7 +36,8 @@ function readPackageLicense({
   directory,
   manifest,
 }: InstalledPackage): LicensedLibrary {
-  const {name, version, license: licenseId = '', author} = manifest;
+  const {name, version, license, licenses, author} = manifest;
+  const licenseId = license ?? licenses?.[0].type ?? '';
   const fileName = readdirSync(directory)
     .sort()
     .find(candidate => /^licen[sc]e/i.test(candidate));

@@ -5,6 +5,8 @@ export type PackageManifest = {
   name: string;
   version: string;
   license?: string;
+  /** The deprecated form of `license`. */
+  licenses?: {type: string}[];
   author?: string | {name: string};
   dependencies?: Record<string, string>;
 };

@@ -34,6 +34,14 @@ describe('checks', () => {
     expect(await screen.findAllByLabelText(/: Passed\./)).toHaveLength(5);
   });
 
+  it('lists a failed check first', async () => {
+    await renderRecord({state: {captureAvailability: 'busy'}});
+
+    const [firstCheck] = await screen.findAllByLabelText(/: (Passed|Failed)\./);
+
+    expect(firstCheck).toHaveAccessibleName(/^Screen recording: Failed/);
+  });
+
   it('allows recording after a warning', async () => {
     await renderRecord({state: {freeBytes: 1.2e9}});
 

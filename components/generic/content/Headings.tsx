@@ -3,12 +3,16 @@ import {StyleSheet} from 'react-native';
 import {PAGE_PADDING} from '../../../stylesheets';
 import {AppText} from './AppText';
 
+/** Above this, a long German word no longer fits on one line at 320 pt. */
+const MAX_HEADING_FONT_SCALE = 1.6;
+
 export function PageHeading({children}: {children: string}): ReactElement {
   return (
     <AppText
       role="heading"
       variant="heading"
       color="primary"
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
       style={styles.pageHeading}>
       {children}
     </AppText>

@@ -89,7 +89,7 @@ export function NoticeStrip({
 }
 
 const styles = StyleSheet.create({
-  card: {padding: 12, gap: 4, borderRadius: radii.card},
+  card: {padding: 12, gap: 8, borderRadius: radii.card},
   cardBody: {flexDirection: 'row', gap: 12},
   text: {flex: 1, gap: 2},
   actions: {

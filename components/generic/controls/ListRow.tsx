@@ -54,6 +54,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const mainStyle = isLargeText ? styles.fullWidthMain : styles.main;
   const valueText = value !== undefined && (
     <AppText variant="bodySmall" color="secondaryText">
       {value}
@@ -99,11 +100,11 @@ export function ListRow({
           {...accessibilityProps}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={styles.main}>
+          style={mainStyle}>
           {content}
         </TouchableRipple>
       ) : (
-        <View accessible {...accessibilityProps} style={styles.main}>
+        <View accessible {...accessibilityProps} style={mainStyle}>
           {content}
         </View>
       )}
@@ -124,6 +125,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   selected: {backgroundColor: colors.primaryContainer},
   main: {flex: 1},
+  fullWidthMain: {width: '100%'},
   content: {
     minHeight: 52,
     flexDirection: 'row',

@@ -67,6 +67,8 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 0,
     width: '100%',
     maxWidth: MAX_DIALOG_WIDTH,
+    borderWidth: 1,
+    borderColor: colors.outline,
     borderRadius: radii.sheet,
     backgroundColor: getRaisedColor(colors),
   },

@@ -1,6 +1,6 @@
-import type {Page, Route} from 'playwright-core';
 import {writeSchemaVersion} from '../../../services/storage/migrations';
-import {BRIDGE_ROUTE, type BridgeMessage} from '../../preview/bridgeProtocol';
+import type {BridgeMessage} from '../../preview/bridgeProtocol';
+import {interceptBridgeMethod} from '../interceptBridgeMethod';
 import type {Scene} from '../scene';
 
 const STORAGE_FULL_MESSAGE: BridgeMessage = {
@@ -8,18 +8,6 @@ const STORAGE_FULL_MESSAGE: BridgeMessage = {
   code: 'storage/full',
   message: 'the volume is full',
 };
-
-function interceptBridgeMethod(
-  page: Page,
-  method: string,
-  handleRoute: (route: Route) => unknown,
-): Promise<unknown> {
-  return page.route(`**${BRIDGE_ROUTE}`, route =>
-    route.request().postDataJSON().method === method
-      ? handleRoute(route)
-      : route.continue(),
-  );
-}
 
 export const scenes: Scene[] = [
   {

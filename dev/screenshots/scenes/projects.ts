@@ -26,24 +26,27 @@ export const scenes: Scene[] = [
   {name: 'projects-filled', ...LIBRARY, showState: waitForRows},
   {
     name: 'projects-statuses',
-    ...createLibrarySetup(async ({services: {storage}, fakes, projectIds}) => {
-      storage.projects.updateProject(projectIds[0], {
-        status: 'processing',
-        stepCount: 0,
-      });
-      storage.projects.saveProject(
-        createProjectRecord({
-          title:
-            'Checkout freezes on Save after changing the billing address of a workspace with several members',
-          source: 'broadcast',
-          status: 'failed',
-          language: 'en-GB',
-          hasMic: false,
-          createdAt: '2025-03-14T09:26:00.000Z',
-        }),
-      );
-      await fakes.addBroadcast();
-    }),
+    ...createLibrarySetup(
+      async ({services: {storage, projects}, fakes, projectIds}) => {
+        storage.projects.updateProject(projectIds[0], {
+          status: 'processing',
+          stepCount: 0,
+        });
+        storage.projects.saveProject(
+          createProjectRecord({
+            title:
+              'Checkout freezes on Save after changing the billing address of a workspace with several members',
+            source: 'broadcast',
+            status: 'failed',
+            language: 'en-GB',
+            hasMic: false,
+            createdAt: '2025-03-14T09:26:00.000Z',
+          }),
+        );
+        await projects.deleteProject(projectIds[2]);
+        await fakes.addBroadcast();
+      },
+    ),
     state: {
       behaviors: {frameReader: 'slow', broadcastInbox: 'slow'},
       slowDelayMs: HOLD_MS,
@@ -56,7 +59,7 @@ export const scenes: Scene[] = [
       await openTab('projects');
       await page
         .getByTestId('project-row')
-        .last()
+        .first()
         .evaluate(row => row.scrollIntoView());
     },
   },

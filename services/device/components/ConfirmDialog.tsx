@@ -120,7 +120,14 @@ export function ConfirmDialog({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  dialog: {margin: 0, padding: 0, minWidth: 0, borderRadius: radii.sheet},
+  dialog: {
+    margin: 0,
+    padding: 0,
+    minWidth: 0,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.sheet,
+  },
   surface: {backgroundColor: getRaisedColor(colors)},
   emptyHeader: {margin: 0},
   scrollView: {flexGrow: 0},

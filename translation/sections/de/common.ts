@@ -7,7 +7,6 @@ export default {
   done: 'Fertig',
   open: 'Öffnen',
   retry: 'Wiederholen',
-  save: 'Speichern',
   undo: 'Rückgängig',
   loading: 'Wird geladen',
   today: 'Heute',

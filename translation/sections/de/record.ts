@@ -40,7 +40,8 @@ export default {
     question: 'Du nimmst eine andere App auf?',
     openApp: 'Öffne die App und geh die Schritte durch.',
     stopIos: 'Tippe zum Stoppen oben auf die rote Anzeige.',
-    stopAndroid: 'Stoppe die Aufnahme über ihre Benachrichtigung.',
+    stopAndroid:
+      'Nutze zum Stoppen die Benachrichtigung oder sperre den Bildschirm.',
     comeBack: 'Importiere die Aufnahme danach unter „Projekte“.',
     microphoneIos:
       'Tippe bei einer anderen App im Dialog zusätzlich auf „Mikrofon“.',

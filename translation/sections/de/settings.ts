@@ -29,8 +29,7 @@ export default {
     show: 'Anzeigen',
     deleteTitle: 'Diese Aufnahme löschen?',
   },
-  aboutHeading: 'Info',
-  version: 'Stepveil {{appVersion}}',
+  aboutHeading: 'Über Stepveil {{appVersion}}',
   deleteAll: {
     button: 'Alle Daten löschen',
     title: 'Alle Daten löschen?',

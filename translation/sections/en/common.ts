@@ -7,7 +7,6 @@ export default {
   done: 'Done',
   open: 'Open',
   retry: 'Retry',
-  save: 'Save',
   undo: 'Undo',
   loading: 'Loading',
   today: 'Today',

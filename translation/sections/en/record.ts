@@ -41,7 +41,7 @@ export default {
     question: 'Recording another app?',
     openApp: 'Open the app and go through the steps.',
     stopIos: 'To stop, tap the red indicator at the top of the screen.',
-    stopAndroid: 'To stop, open your notifications and tap Stop.',
+    stopAndroid: 'To stop, use Stepveil’s notification or lock the screen.',
     comeBack: 'Come back to Projects and import the recording.',
     microphoneIos:
       'For another app, also tap Microphone in the dialog that opens.',

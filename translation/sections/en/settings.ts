@@ -29,8 +29,7 @@ export default {
     show: 'Show',
     deleteTitle: 'Delete this recording?',
   },
-  aboutHeading: 'About',
-  version: 'Stepveil {{appVersion}}',
+  aboutHeading: 'About Stepveil {{appVersion}}',
   deleteAll: {
     button: 'Delete all data',
     title: 'Delete all data?',

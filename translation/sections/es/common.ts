@@ -7,7 +7,6 @@ export default {
   done: 'Listo',
   open: 'Abrir',
   retry: 'Reintentar',
-  save: 'Guardar',
   undo: 'Deshacer',
   loading: 'Cargando',
   today: 'Hoy',

@@ -41,7 +41,8 @@ export default {
     question: '¿Grabas otra app?',
     openApp: 'Abre la app y sigue los pasos.',
     stopIos: 'Para detener, toca el indicador rojo de la parte superior.',
-    stopAndroid: 'Detén la grabación desde su notificación.',
+    stopAndroid:
+      'Para detener, usa la notificación de Stepveil o bloquea la pantalla.',
     comeBack: 'Vuelve a Proyectos e importa la grabación.',
     microphoneIos:
       'Para otra app, toca también Micrófono en el diálogo que se abre.',

@@ -29,8 +29,7 @@ export default {
     show: 'Ver',
     deleteTitle: '¿Eliminar esta grabación?',
   },
-  aboutHeading: 'Información',
-  version: 'Stepveil {{appVersion}}',
+  aboutHeading: 'Acerca de Stepveil {{appVersion}}',
   deleteAll: {
     button: 'Eliminar todos los datos',
     title: '¿Eliminar todos los datos?',

@@ -7,7 +7,6 @@ export default {
   done: 'Terminé',
   open: 'Ouvrir',
   retry: 'Réessayer',
-  save: 'Enregistrer',
   undo: 'Annuler',
   loading: 'Chargement',
   today: 'Aujourd’hui',

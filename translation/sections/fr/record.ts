@@ -41,7 +41,8 @@ export default {
     question: 'Vous enregistrez une autre app\u00a0?',
     openApp: 'Ouvrez l’app et suivez les étapes.',
     stopIos: 'Pour arrêter, touchez l’indicateur rouge en haut de l’écran.',
-    stopAndroid: 'Arrêtez l’enregistrement depuis sa notification.',
+    stopAndroid:
+      'Pour arrêter, utilisez la notification de Stepveil ou verrouillez l’écran.',
     comeBack: 'Revenez dans Projets et importez l’enregistrement.',
     microphoneIos:
       'Pour une autre app, touchez aussi Micro dans la fenêtre qui s’ouvre.',

@@ -29,8 +29,7 @@ export default {
     show: 'Afficher',
     deleteTitle: 'Supprimer cet enregistrement\u00a0?',
   },
-  aboutHeading: 'À propos',
-  version: 'Stepveil {{appVersion}}',
+  aboutHeading: 'À propos de Stepveil {{appVersion}}',
   deleteAll: {
     button: 'Supprimer toutes les données',
     title: 'Supprimer toutes les données\u00a0?',

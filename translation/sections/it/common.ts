@@ -7,7 +7,6 @@ export default {
   done: 'Fine',
   open: 'Apri',
   retry: 'Riprova',
-  save: 'Salva',
   undo: 'Annulla',
   loading: 'Caricamento',
   today: 'Oggi',

@@ -40,7 +40,8 @@ export default {
     question: 'Registri un’altra app?',
     openApp: 'Apri l’app ed esegui i passaggi.',
     stopIos: 'Per interrompere, tocca l’indicatore rosso in alto.',
-    stopAndroid: 'Interrompi la registrazione dalla sua notifica.',
+    stopAndroid:
+      'Per interrompere, usa la notifica di Stepveil o blocca lo schermo.',
     comeBack: 'Torna in Progetti e importa la registrazione.',
     microphoneIos:
       'Per un’altra app, tocca anche Microfono nella finestra che si apre.',

@@ -29,8 +29,7 @@ export default {
     show: 'Mostra',
     deleteTitle: 'Eliminare questa registrazione?',
   },
-  aboutHeading: 'Informazioni',
-  version: 'Stepveil {{appVersion}}',
+  aboutHeading: 'Informazioni su Stepveil {{appVersion}}',
   deleteAll: {
     button: 'Elimina tutti i dati',
     title: 'Eliminare tutti i dati?',

@@ -7,7 +7,6 @@ export default {
   done: 'Gereed',
   open: 'Openen',
   retry: 'Opnieuw',
-  save: 'Bewaren',
   undo: 'Ongedaan maken',
   loading: 'Laden',
   today: 'Vandaag',

@@ -41,7 +41,7 @@ export default {
     question: 'Neem je een andere app op?',
     openApp: 'Open de app en doorloop de stappen.',
     stopIos: 'Tik op de rode indicator bovenaan om te stoppen.',
-    stopAndroid: 'Stop de opname via de melding.',
+    stopAndroid: 'Stop via de melding van Stepveil of vergrendel het scherm.',
     comeBack: 'Ga terug naar Projecten en importeer de opname.',
     microphoneIos:
       'Tik bij een andere app ook op Microfoon in het venster dat opent.',

@@ -29,8 +29,7 @@ export default {
     show: 'Tonen',
     deleteTitle: 'Deze opname verwijderen?',
   },
-  aboutHeading: 'Over',
-  version: 'Stepveil {{appVersion}}',
+  aboutHeading: 'Over Stepveil {{appVersion}}',
   deleteAll: {
     button: 'Alle gegevens verwijderen',
     title: 'Alle gegevens verwijderen?',
