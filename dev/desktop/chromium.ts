@@ -3,6 +3,7 @@ import type {Browser} from 'playwright-core';
 import {findExecutable} from './childProcess';
 
 const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -34,5 +35,5 @@ export async function launchChromium(): Promise<Browser> {
   const {
     chromium,
   }: typeof import('playwright-core') = require('playwright-core');
-  return chromium.launch({executablePath});
+  return chromium.launch({executablePath, args: ['--disable-gpu']});
 }
