@@ -16,6 +16,7 @@ import {NoSteps} from './NoSteps';
 import {MergePreview} from './step/MergePreview';
 import {StepPane} from './step/StepPane';
 import {useUnsavedTextGuard} from './text/useUnsavedTextGuard';
+import {useActiveIndex} from './useActiveIndex';
 import {useDoubleTapGuard} from './useDoubleTapGuard';
 import {useEditorLayout} from './useEditorLayout';
 import {useGuideJobs} from './useGuideJobs';
@@ -34,10 +35,7 @@ export function GuideEditor({
   const {isStoryboard} = useEditorLayout();
   const projectId = project.id;
   const steps = useSteps(projectId);
-  const activeIndex = Math.max(
-    steps.findIndex(step => step.id === activeStepId),
-    0,
-  );
+  const activeIndex = useActiveIndex(steps, activeStepId);
 
   const openStep = useCallback(
     (stepId: string) => {

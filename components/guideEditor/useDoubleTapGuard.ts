@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useTimedFlag} from './useTimedFlag';
 
 /** Separates the second tap of a double tap from a new, intended tap. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -8,18 +8,5 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
  * and disable that action while `isGuarding`.
  */
 export function useDoubleTapGuard(): [boolean, () => void] {
-  const [isGuarding, setIsGuarding] = useState(false);
-
-  useEffect(() => {
-    if (!isGuarding) {
-      return undefined;
-    }
-    const timeout = setTimeout(
-      () => setIsGuarding(false),
-      DOUBLE_TAP_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timeout);
-  }, [isGuarding]);
-
-  return [isGuarding, () => setIsGuarding(true)];
+  return useTimedFlag(DOUBLE_TAP_TIMEOUT_MS);
 }

@@ -8,6 +8,7 @@ import {
   createSteps,
   listVisibleTitles,
   openGuide,
+  openStep,
   renderGuide,
 } from './renderGuide';
 
@@ -45,6 +46,19 @@ it('regenerates an empty guide without a prompt', async () => {
   await screen.findByText('Guide regenerated');
 
   expect(listVisibleTitles()).toContain('Tap “Billing”');
+});
+
+it('keeps the storyboard at the same position after Regenerate', async () => {
+  await renderAppWithProject({window: TABLET_WINDOW});
+  await openGuide();
+  await openStep(3);
+  await pressButton('Regenerate');
+  await screen.findByText('Regenerate guide?');
+
+  await pressButton('Regenerate');
+  await screen.findByText('Guide regenerated');
+
+  expect(screen.getByRole('heading', {name: 'Step 3'})).toBeVisible();
 });
 
 it('replaces typed text in the open field with the refined wording', async () => {

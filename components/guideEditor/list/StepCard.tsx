@@ -34,7 +34,7 @@ export function getCardHeight(fontScale: number): number {
 }
 
 function StepCardContent(props: StepItemProps): ReactElement {
-  const {project, step, index, isSelecting, isDragged} = props;
+  const {project, step, index, isSelecting, isLifted} = props;
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const marks = useStepMarks(step, project.trimRange);
@@ -88,7 +88,7 @@ function StepCardContent(props: StepItemProps): ReactElement {
           borderless
           role="button"
           aria-label={t('guideEditor.viewScreenshot', {number: index + 1})}
-          disabled={isDragged}
+          disabled={isLifted}
           onPress={() =>
             navigation.navigate('ScreenshotViewer', {
               projectId: step.projectId,

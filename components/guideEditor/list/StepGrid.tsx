@@ -61,7 +61,7 @@ export function StepGrid({
       isDragEnabled={!isSelecting && !isBusy}
       onDragStart={playDragEffect}
       onMove={edits.moveStep}
-      renderItem={(step, index, isDragged) => (
+      renderItem={(step, index, isLifted) => (
         <Item
           project={itemProject}
           step={step}
@@ -73,7 +73,7 @@ export function StepGrid({
               ? selectedSteps.includes(step)
               : isStoryboard && index === activeIndex
           }
-          isDragged={isDragged}
+          isLifted={isLifted}
           edits={edits}
           onPress={isSelecting ? toggleStep : onOpenStep}
         />

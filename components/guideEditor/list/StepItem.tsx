@@ -25,7 +25,7 @@ export type StepItemProps = {
   isSelecting: boolean;
   /** Checked while `isSelecting`; otherwise open in the storyboard's editor. */
   isSelected: boolean;
-  isDragged: boolean;
+  isLifted: boolean;
   edits: StepEdits;
   onPress(stepId: string): void;
 };
@@ -43,7 +43,7 @@ export function StepItem({
   layout,
   isSelecting,
   isSelected,
-  isDragged,
+  isLifted,
   edits,
   onPress,
   marks,
@@ -77,7 +77,7 @@ export function StepItem({
       }
       isSelected={isSelected}
       // Releasing a dragged item is not a press.
-      onPress={isDragged ? noop : () => onPress(step.id)}
+      onPress={isLifted ? noop : () => onPress(step.id)}
       style={styles.card}
       contentStyle={contentStyle}>
       {children}

@@ -22,6 +22,8 @@ type GridCellProps = {
   dropIndex: DerivedValue<number>;
   /** Given to the dragged cell alone, so that no other cell is updated on every frame. */
   dragPosition: DerivedValue<Point> | undefined;
+  /** True from the start of the cell's drag until it has settled. */
+  isLifted: boolean;
   children: ReactNode;
 };
 
@@ -34,6 +36,7 @@ export function GridCell({
   draggedIndex,
   dropIndex,
   dragPosition,
+  isLifted,
   children,
 }: GridCellProps): ReactElement {
   const positionStyle = useAnimatedStyle(() => {
@@ -53,7 +56,7 @@ export function GridCell({
     <Animated.View
       style={[
         styles.cell,
-        dragPosition && styles.draggedCell,
+        isLifted && styles.liftedCell,
         {width: layout.cellWidth, height: layout.cellHeight},
         positionStyle,
       ]}>
@@ -64,5 +67,5 @@ export function GridCell({
 
 const styles = StyleSheet.create({
   cell: {position: 'absolute', borderRadius: radii.card},
-  draggedCell: {zIndex: 1, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.28)'},
+  liftedCell: {zIndex: 1, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.28)'},
 });

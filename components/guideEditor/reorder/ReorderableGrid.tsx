@@ -18,8 +18,10 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {MOTION_DURATION_MS} from '../../../stylesheets';
 import {useElementSize, useIsRecording} from '../../generic';
 import {STOP_CONTROL_CLEARANCE} from '../../generic/overlays/FloatingArea';
+import {useTimedFlag} from '../useTimedFlag';
 import {getDragPosition, NO_DRAG} from './dragGeometry';
 import {GridCell} from './GridCell';
 import {
@@ -38,10 +40,10 @@ type ReorderableGridProps<Item> = {
   /** Must keep its identity between renders until it changes. */
   layout: GridLayout;
   label: string;
-  /** The grid scrolls to this item whenever the index changes. */
+  /** The grid scrolls to this item whenever the index or the number of columns changes. */
   revealedIndex: number;
   isDragEnabled: boolean;
-  renderItem(item: Item, index: number, isDragged: boolean): ReactNode;
+  renderItem(item: Item, index: number, isLifted: boolean): ReactNode;
   onDragStart(): void;
   onMove(fromIndex: number, toIndex: number): void;
 };
@@ -68,6 +70,10 @@ export function ReorderableGrid<Item extends {id: string}>({
   const isMotionReduced = useReducedMotion();
   const [topRowIndex, setTopRowIndex] = useState(0);
   const [draggedIndex, setDraggedIndex] = useState<number>();
+  const [droppedIndex, setDroppedIndex] = useState<number>();
+  const [isSettling, startSettling] = useTimedFlag(MOTION_DURATION_MS);
+  // A dropped cell stays above the others until it has slid into position.
+  const liftedIndex = draggedIndex ?? (isSettling ? droppedIndex : undefined);
 
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(0);
@@ -101,11 +107,13 @@ export function ReorderableGrid<Item extends {id: string}>({
   const handleDragEnd = useCallback(
     (fromIndex: number, toIndex: number) => {
       setDraggedIndex(undefined);
+      setDroppedIndex(toIndex);
+      startSettling();
       if (toIndex !== fromIndex) {
         onMove(fromIndex, toIndex);
       }
     },
-    [onMove],
+    [onMove, startSettling],
   );
   const gesture = useDragGesture({
     layout,
@@ -130,7 +138,10 @@ export function ReorderableGrid<Item extends {id: string}>({
       animated: !isMotionReduced,
     }),
   );
-  useEffect(() => revealItem(revealedIndex), [revealedIndex]);
+  useEffect(
+    () => revealItem(revealedIndex),
+    [revealedIndex, layout.columnCount],
+  );
 
   const {startIndex, endIndex} = getRenderedRange(
     layout,
@@ -159,8 +170,9 @@ export function ReorderableGrid<Item extends {id: string}>({
               index={index}
               draggedIndex={draggedIndex}
               dropIndex={dropIndex}
+              isLifted={index === liftedIndex}
               dragPosition={index === draggedIndex ? dragPosition : undefined}>
-              {renderItem(items[index], index, index === draggedIndex)}
+              {renderItem(items[index], index, index === liftedIndex)}
             </GridCell>
           ))}
         </Animated.ScrollView>

@@ -1,9 +1,9 @@
 import Film from 'lucide-react-native/icons/film';
 import Scan from 'lucide-react-native/icons/scan';
 import Scissors from 'lucide-react-native/icons/scissors';
-import {Fragment, type ReactElement, type ReactNode} from 'react';
+import {Fragment, useEffect, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {hasHighlight} from '../../../models';
 import {PAGE_PADDING} from '../../../stylesheets';
 import {Button, Notice, ScrollColumn, useRootNavigation} from '../../generic';
@@ -31,9 +31,15 @@ export function StepForm({
   const marks = useStepMarks(step, project.trimRange);
   const stepParams = {projectId: project.id, stepId: step.id};
 
+  useEffect(
+    () => navigation.addListener('blur', () => Keyboard.dismiss()),
+    [navigation],
+  );
+
   return (
     <ScrollColumn contentStyle={styles.form}>
       {header}
+      <StepPicture {...context} onOpenStep={onOpenStep} />
       {marks.includes('trimmed') && (
         <Notice
           tone="warning"
@@ -41,7 +47,6 @@ export function StepForm({
           message={t('guideEditor.step.trimmedNotice')}
         />
       )}
-      <StepPicture {...context} onOpenStep={onOpenStep} />
       <Fragment key={step.id}>
         <StepTextField step={step} field="title" />
         <StepTextField step={step} field="instruction" />
