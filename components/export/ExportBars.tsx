@@ -1,4 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
+import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,13 +10,43 @@ import {
   ActionBar,
   AppText,
   Button,
+  IconButton,
   ProgressBar,
   useAction,
   useIsLargeText,
   useRootNavigation,
   useServices,
+  type IconButtonProps,
 } from '../generic';
 import {useIsNarrowWindow} from './useIsNarrowWindow';
+
+type SecondaryButtonProps = Pick<
+  IconButtonProps,
+  'icon' | 'label' | 'isDisabled' | 'onPress'
+> & {hasIconBesideLabel?: boolean};
+
+/** Shrinks to its icon for large text, so that the bar stays on one line. */
+function SecondaryButton({
+  icon,
+  hasIconBesideLabel,
+  ...buttonProps
+}: SecondaryButtonProps): ReactElement {
+  return useIsLargeText() ? (
+    <IconButton
+      {...buttonProps}
+      icon={icon}
+      variant="outlined"
+      color="primary"
+      style={styles.iconButton}
+    />
+  ) : (
+    <Button
+      {...buttonProps}
+      icon={hasIconBesideLabel ? icon : undefined}
+      variant="tonal"
+    />
+  );
+}
 
 type StartExportBarProps = {
   projectId: string;
@@ -39,11 +70,10 @@ export function StartExportBar({
       : t('exportScreen.chooseFormat');
   return (
     <ActionBar>
-      <Button
+      <SecondaryButton
         label={t('exportScreen.preview')}
         icon={Eye}
-        variant="tonal"
-        isExpanded
+        hasIconBesideLabel
         isDisabled={!canPreview}
         onPress={() => navigation.navigate('GuidePreview', {projectId})}
       />
@@ -52,7 +82,7 @@ export function StartExportBar({
         accessibilityLabel={countedLabel}
         isDisabled={formatCount === 0}
         onPress={onStart}
-        style={styles.main}
+        style={styles.expanded}
       />
     </ActionBar>
   );
@@ -70,7 +100,6 @@ export function ExportProgressBar({
 }: ExportProgressBarProps): ReactElement {
   const {t} = useTranslation();
   const services = useServices();
-  const isLargeText = useIsLargeText();
   const [cancelExports, isCancelling] = useAction(() =>
     services.exports.cancelExports(projectId),
   );
@@ -79,20 +108,19 @@ export function ExportProgressBar({
   ).length;
   return (
     <ActionBar>
-      <Button
+      <SecondaryButton
         label={t('common.cancel')}
-        variant="tonal"
-        isExpanded={isLargeText}
-        isLoading={isCancelling}
+        icon={X}
+        isDisabled={isCancelling}
         onPress={cancelExports}
       />
-      <View style={[styles.main, styles.progress]}>
+      <View style={styles.progress}>
         <View style={styles.progressLabels}>
           <AppText
             aria-live="polite"
             variant="label"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.status}>
+            style={styles.expanded}>
             {startedCount > 0
               ? t('exportScreen.progress.position', {
                   number: startedCount,
@@ -120,8 +148,8 @@ export function ExportProgressBar({
 }
 
 const styles = StyleSheet.create({
-  main: {flexGrow: 20},
-  progress: {flexBasis: 150, justifyContent: 'center', gap: 8, paddingLeft: 8},
+  iconButton: {alignSelf: 'center'},
+  expanded: {flex: 1},
+  progress: {flex: 1, justifyContent: 'center', gap: 8, paddingLeft: 8},
   progressLabels: {flexDirection: 'row', gap: 8},
-  status: {flex: 1},
 });

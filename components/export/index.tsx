@@ -9,6 +9,8 @@ import {
   SectionLabel,
   useColumnStyle,
   useElementSize,
+  useIsLargeText,
+  useIsShortWindow,
 } from '../generic';
 import {useIsVideoMissing} from '../player';
 import type {RootScreenProps} from '../routes';
@@ -32,6 +34,8 @@ const SNACKBAR_CLEARANCE = 56;
 function ExportContent({project}: {project: Project}): ReactElement {
   const {t} = useTranslation();
   const columnStyle = useColumnStyle();
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlatList<ExportRecord>>(null);
   const [formSize, handleFormLayout] = useElementSize();
   const review = useExportReview(project.id);
@@ -67,6 +71,10 @@ function ExportContent({project}: {project: Project}): ReactElement {
     onSuccess: actions.shareNewExports,
   });
 
+  // Pinned in a short window or with large text, it would leave the list little room.
+  const isWarningPinned = !isShortWindow && !isLargeText;
+  const warning = <NoticeStrip message={t('common.detectionWarning')} />;
+
   const footer = progress ? (
     <ExportProgressBar progress={progress} records={records} />
   ) : (
@@ -82,13 +90,14 @@ function ExportContent({project}: {project: Project}): ReactElement {
 
   return (
     <Screen title={t('exportScreen.title')} footer={footer}>
-      <NoticeStrip message={t('common.detectionWarning')} />
+      {isWarningPinned && warning}
       <FlatList
         ref={listRef}
         data={records}
         contentContainerStyle={columnStyle}
         ListHeaderComponent={
           <>
+            {!isWarningPinned && warning}
             <View onLayout={handleFormLayout}>
               {isReady ? (
                 <ExportForm
