@@ -5,6 +5,7 @@ import {
   type LanguageTag,
   type RecognizedLine,
 } from '../../models';
+import {findSample} from '../../services/guide/build/sampleLookup';
 import {rotateRect} from '../../services/video/rotation';
 import {createMask} from '../support/records';
 import {buildGuide, createLine, createTitle} from './buildGuide';
@@ -145,6 +146,15 @@ describe('a visible press', () => {
     expect(steps[0].title).toBe('Tap the highlighted area');
   });
 
+  it('highlights the whole row when its ripple was still spreading', async () => {
+    const {steps} = await buildGuide({
+      screens: [[], []],
+      interactions: [{targetRect: {...ROW, x: 0.125, w: 0.875}}],
+    });
+
+    expect(steps[0].focusRect).toMatchObject({x: 0, w: 1});
+  });
+
   it('reads sideways content', async () => {
     const turnLine = (line: RecognizedLine) => ({
       ...line,
@@ -258,6 +268,22 @@ describe('text entry', () => {
     expect(
       await getFirstTitle(TEXT_ENTRY, lines, [createFieldText('Maya Lind')]),
     ).toBe('Enter your details in “Full name”');
+  });
+
+  it('prefers the reading of a placeholder that the caret did not garble', () => {
+    const samples = [
+      createRowLabel('Search', 0.8),
+      createRowLabel('Kearch', 0.6),
+    ].map((line, index) => ({
+      startMs: 500 * index,
+      atMs: 500 * index,
+      endMs: 500 * (index + 1),
+      lines: [line],
+    }));
+
+    expect(findSample(samples, 900, undefined)?.lines).toMatchObject([
+      {text: 'Search'},
+    ]);
   });
 
   it('does not quote the value that the field already holds', async () => {

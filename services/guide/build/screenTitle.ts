@@ -1,4 +1,4 @@
-import {maxBy, minBy} from 'es-toolkit';
+import {maxBy, medianBy, minBy} from 'es-toolkit';
 import {getCenter} from '../../video/rects';
 import {isInSameRow} from './layout';
 import {getCharacterWidth, type Phrase} from './phrases';
@@ -9,7 +9,7 @@ export const TOP_BAR_BOTTOM = 0.12;
 /** Of the height. A large title lies under the top bar, and is taller than body text. */
 const LARGE_TITLE_BOTTOM = 0.17;
 const MIN_LARGE_TITLE_HEIGHT = 0.027;
-/** In character widths. Separates a large title from a button in the top bar above it. */
+/** In character widths. Separates a large title from a button above it, and from body text. */
 const MIN_LARGE_TITLE_SCALE = 1.5;
 /** Of the width. Separate a centred title from the buttons on both sides of it. */
 const CENTER_RANGE = {min: 0.4, max: 0.7};
@@ -36,22 +36,25 @@ export function findScreenTitle(phrases: Phrase[]): Phrase | undefined {
   if (!topmost) {
     return undefined;
   }
-  if (getCenter(topmost.rect).y > TOP_BAR_BOTTOM) {
-    return topmost.rect.h >= MIN_LARGE_TITLE_HEIGHT &&
-      getCenter(topmost.rect).x < CENTER_RANGE.min
-      ? topmost
-      : undefined;
-  }
-  const topBar = candidates.filter(({rect}) => isInSameRow(rect, topmost.rect));
+  const topBar =
+    getCenter(topmost.rect).y <= TOP_BAR_BOTTOM
+      ? candidates.filter(({rect}) => isInSameRow(rect, topmost.rect))
+      : [];
+  const bodyWidth =
+    topBar.length > 0
+      ? getCharacterWidth(topmost)
+      : medianBy(
+          phrases.filter(phrase => phrase.isLegible),
+          getCharacterWidth,
+        );
+  const largeTitle = candidates.find(
+    phrase =>
+      phrase.rect.h >= MIN_LARGE_TITLE_HEIGHT &&
+      getCharacterWidth(phrase) >= MIN_LARGE_TITLE_SCALE * bodyWidth,
+  );
   return (
     topBar.find(({rect}) => getCenter(rect).x > CENTER_RANGE.min) ??
-    candidates.find(
-      phrase =>
-        phrase.rect.h >= MIN_LARGE_TITLE_HEIGHT &&
-        getCharacterWidth(phrase) >=
-          MIN_LARGE_TITLE_SCALE * getCharacterWidth(topmost) &&
-        !topBar.includes(phrase),
-    ) ??
+    largeTitle ??
     maxBy(topBar, ({text}) => text.length)
   );
 }

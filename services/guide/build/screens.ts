@@ -6,17 +6,14 @@ import type {
   TextSample,
 } from '../../../models';
 import {getComparisonKey} from '../../privacy/detection';
-import {findPartitionIndex} from '../../privacy/detection/textRanges';
 import {getMaskRectsAt} from '../../privacy/review/maskRegions';
 import {getRotationAt, rotateRect} from '../../video/rotation';
 import {containsTime} from '../../video/timeRanges';
 import {isInSameRow, isOverlapping} from './layout';
 import {splitIntoPhrases, type Phrase} from './phrases';
+import {findSample} from './sampleLookup';
 import {findScreenTitle} from './screenTitle';
 import {createTypedValues} from './typedValues';
-
-/** Separates a sample of a screen that has almost settled from a sample of an earlier screen. */
-const MAX_SETTLING_MS = 300;
 
 /** The text of a stable screen. */
 export type Screen = {
@@ -43,18 +40,6 @@ export type ReadScreen = (
   timeMs: number,
   previous: Interaction | undefined,
 ) => Screen;
-
-function findSample(
-  samples: TextSample[],
-  timeMs: number,
-  previous: Interaction | undefined,
-): TextSample | undefined {
-  const sample: TextSample | undefined =
-    samples[findPartitionIndex(samples, ({startMs}) => startMs <= timeMs) - 1];
-  const isOutdated =
-    sample && previous && sample.endMs < previous.endMs - MAX_SETTLING_MS;
-  return isOutdated ? undefined : sample;
-}
 
 export function createScreenReader({
   samples,
@@ -109,14 +94,16 @@ export function createScreenReader({
       !typedValues.isRepeatedIn(phrase.text, timeMs) &&
       !isRedacted(phrase) &&
       !isPartOfMaskedValue(phrase, sample?.atMs ?? timeMs, rotationDegrees);
-    const title = findScreenTitle(phrases);
+    const titlePhrase = findScreenTitle(phrases);
+    const title =
+      titlePhrase && isQuotable(titlePhrase) ? titlePhrase : undefined;
     lastTitleText = title?.text ?? lastTitleText;
     return {
       rotationDegrees,
       phrases,
       lastTitleText,
       isQuotable,
-      title: title && isQuotable(title) ? title : undefined,
+      title,
     };
   };
 }

@@ -19,6 +19,8 @@ import {TOP_BAR_BOTTOM} from './screenTitle';
 
 /** Of the width. Separates the highlight of a row from a switch or an icon. */
 const MIN_ROW_WIDTH = 0.3;
+/** Of the width. Separates a row that spans the screen from a row beside a sidebar or a button. */
+const MIN_FULL_ROW_WIDTH = 0.82;
 /** In characters. Separates a touch just beside a label from a touch on another control. */
 const MAX_TOUCH_DISTANCE = 2;
 /** In lines. Separates the caption of an icon from the content below it. */
@@ -61,8 +63,19 @@ function isAbbreviation({text, lineText}: Phrase, title: Phrase): boolean {
   );
 }
 
-function padLabel({rect}: Phrase): Rect {
+function addPadding(rect: Rect): Rect {
   return expandRect(rect, LABEL_PADDING.x, LABEL_PADDING.y);
+}
+
+/** Adds room around a small control, and completes a ripple that had not reached both ends of its row. */
+function fitToControl(pressRect: Rect): Rect {
+  if (pressRect.w < MIN_ROW_WIDTH) {
+    return addPadding(pressRect);
+  }
+  const margin = Math.min(pressRect.x, 1 - pressRect.x - pressRect.w);
+  return pressRect.w >= MIN_FULL_ROW_WIDTH
+    ? {...pressRect, x: margin, w: 1 - 2 * margin}
+    : pressRect;
 }
 
 /** Returns the first line of the leftmost column: a row's name, not its subtitle or value. */
@@ -109,6 +122,7 @@ export function findPressedTarget(
   {phrases, isQuotable}: Screen,
   nextTitle: Phrase | undefined,
 ): TapTarget {
+  const controlRect = fitToControl(pressRect);
   const contained = phrases.filter(({rect}) =>
     containsPoint(pressRect, getCenter(rect)),
   );
@@ -117,14 +131,14 @@ export function findPressedTarget(
     contained.some(({text}) => /^\d$/.test(text)) &&
     contained.every(({text}) => text === text.toUpperCase())
   ) {
-    return {rect: pressRect};
+    return {rect: controlRect};
   }
   const isMisreadTitle = (phrase: Phrase): boolean =>
     nextTitle !== undefined &&
     (!phrase.isLegible || isAbbreviation(phrase, nextTitle)) &&
     getSimilarity(phrase, nextTitle) >= MIN_LOCAL_SIMILARITY;
   if (contained.some(isMisreadTitle)) {
-    return {rect: pressRect, label: nextTitle?.text};
+    return {rect: controlRect, label: nextTitle?.text};
   }
   const isRow = pressRect.w >= MIN_ROW_WIDTH;
   const neighbor = selectMainPhrase(
@@ -147,12 +161,12 @@ export function findPressedTarget(
         ));
   if (!phrase) {
     return {
-      rect: pressRect,
+      rect: controlRect,
       neighborLabel:
         neighbor && isQuotable(neighbor) ? neighbor.text : undefined,
     };
   }
-  const rect = unionRects(pressRect, padLabel(phrase));
+  const rect = unionRects(controlRect, addPadding(phrase.rect));
   return isQuotable(phrase) &&
     phrase.text.split(' ').length <= MAX_LABEL_WORD_COUNT
     ? {rect, label: phrase.text}
@@ -170,6 +184,6 @@ export function findTargetByTitle(
       (phrase.isLegible ? 1 : MIN_GLOBAL_SIMILARITY),
   );
   return matches.length === 1
-    ? {rect: padLabel(matches[0]), label: nextTitle.text}
+    ? {rect: addPadding(matches[0].rect), label: nextTitle.text}
     : undefined;
 }
