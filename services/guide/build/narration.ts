@@ -15,7 +15,7 @@ import type {StepDraft} from './stepDraft';
 const MAX_ANNOUNCEMENT_LEAD_MS = 3000;
 
 /** Splits at sentence ends, and divides the segment's time in proportion to the text. */
-function splitSentences({
+export function splitSentences({
   text,
   redactedText,
   startMs,
