@@ -8,6 +8,8 @@ import {TIME_PADDING_MS} from '../tracking/trace';
 /** The shared area that separates a value in a field from one on the neighbouring line. */
 const MIN_FIELD_OVERLAP_RATIO = 0.4;
 
+/** Of `mask.rect`. Separates a matched position from a swept area that crosses the field. */
+const MAX_MATCHED_AREA_RATIO = 2;
 /** How long a key's highlight can show before or after its character. */
 const KEY_HIGHLIGHT_MS = 150;
 
@@ -42,7 +44,9 @@ async function coverTyping(
     }
     const firstEntry = mask.track.find(
       entry =>
-        areRangesOverlapping(entry, range) && isInField(entry.rect, typedRect),
+        areRangesOverlapping(entry, range) &&
+        getArea(entry.rect) < MAX_MATCHED_AREA_RATIO * getArea(mask.rect) &&
+        isInField(entry.rect, typedRect),
     );
     if (firstEntry) {
       // Text that is centred, formatted or scrolled moves with each key, but stays in `typedRect`.

@@ -1,6 +1,6 @@
-import {groupBy} from 'es-toolkit';
+import {compact, groupBy} from 'es-toolkit';
 import type {PatternType, Point, Rect, Size, TextSample} from '../../../models';
-import {FRAME_LONG_SIDE_PX} from '../../interfaces';
+import {FRAME_LONG_SIDE_PX, type Frame} from '../../interfaces';
 import type {ProjectJob} from '../../jobs/projectJob';
 import {scaleToLongSide, unionRects} from '../../video/rects';
 import {getRotationAt} from '../../video/rotation';
@@ -14,6 +14,7 @@ import {
 import type {Target} from '../tracking/trace';
 import {isMisreadPhone, repairCardNumbers} from './misreadText';
 import {buildTextBlocks} from './textBlocks';
+import {findWrappedTail} from './wrappedTail';
 
 /** In analysis pixels, along and across a line: the error of a word box plus that of a match. */
 const MIN_MARGIN_PX = {along: 2, across: 1.2};
@@ -65,11 +66,15 @@ function getMargin(rects: Rect[], videoSize: Size, isSideways: boolean): Point {
     : {x: alongPx / width, y: acrossPx / height};
 }
 
-/** A sighting covers whole words: boxes of single characters are not known. */
+/**
+ * A sighting covers whole words: boxes of single characters are not known. With the sample's
+ * `frame`, it also covers the end of a token that wrapped and went unread.
+ */
 export async function findSightings(
   job: ProjectJob,
   {atMs, lines}: Pick<TextSample, 'atMs' | 'lines'>,
   finders: FindMatches[],
+  frame?: Frame,
 ): Promise<Sighting[]> {
   const {project} = job;
   const rotationDegrees = getRotationAt(project.orientationChanges, atMs);
@@ -98,13 +103,22 @@ export async function findSightings(
       ) {
         continue;
       }
+      const lastRowWords = words.filter(
+        word => word.rowIndex === matchedWords.at(-1)?.rowIndex,
+      );
+      const canWrap =
+        patternType === 'token' && lastRowWords.at(-1) === matchedWords.at(-1);
+      const tailRect =
+        canWrap &&
+        frame &&
+        findWrappedTail(frame, lastRowWords, rotationDegrees);
       const value = term ?? matchedText;
       sightings.push({
         atMs,
         patternType,
         value,
         matchedText,
-        rects,
+        rects: compact([...rects, tailRect]),
         isSideways,
         valueKey: getValueKey(patternType, value),
         margin: getMargin(rects, project, isSideways),

@@ -1,4 +1,4 @@
-import {median} from 'es-toolkit';
+import {median, pull, sortBy} from 'es-toolkit';
 import type {
   RecognizedLine,
   RecognizedWord,
@@ -15,8 +15,10 @@ import {rotateRect, rotateSize} from '../../video/rotation';
 const MAX_WORD_GAP = 2.2;
 /** From centre to centre. Separates the lines of a paragraph from the rows of a list. */
 const MAX_LINE_PITCH = 3.8;
-/** Separates aligned edges or centres from unrelated ones. */
-const MAX_ALIGNMENT_OFFSET = 2;
+/** Separates a short word from an icon or a bubble's corner that was read as one. */
+const MAX_SHORT_WORD_GAP = 1.3;
+/** In characters. The width of a word this short says nothing about its font. */
+const MAX_SHORT_WORD_LENGTH = 2;
 /** A line that wraps inside a value is at most one group of digits shorter than the next. */
 const MAX_WRAP_SLACK = 7;
 /** Separates narrow and wide letters of one font from two font sizes. */
@@ -56,40 +58,47 @@ function continuesParagraph({box, characterWidth}: Row, next: Row): boolean {
   if (pitch < box.h / 2 || pitch > MAX_LINE_PITCH * characterWidth) {
     return false;
   }
-  const leftOffset = next.box.x - box.x;
-  const widthSurplus = next.box.w - box.w;
+  const overlap =
+    Math.min(box.x + box.w, next.box.x + next.box.w) -
+    Math.max(box.x, next.box.x);
+  const widthRatio = Math.max(
+    characterWidth / next.characterWidth,
+    next.characterWidth / characterWidth,
+  );
   return (
-    [0, 0.5, 1].some(
-      anchor =>
-        Math.abs(leftOffset + anchor * widthSurplus) <
-        MAX_ALIGNMENT_OFFSET * characterWidth,
-    ) &&
-    widthSurplus < MAX_WRAP_SLACK * characterWidth &&
-    Math.max(
-      characterWidth / next.characterWidth,
-      next.characterWidth / characterWidth,
-    ) < MAX_CHARACTER_WIDTH_RATIO
+    overlap > Math.min(box.w, next.box.w) / 2 &&
+    next.box.w - box.w < MAX_WRAP_SLACK * characterWidth &&
+    (widthRatio < MAX_CHARACTER_WIDTH_RATIO || next.words.every(isShortWord))
   );
 }
 
-/** Appends each row to the first chain that it continues. */
+function isShortWord({text}: LineWord): boolean {
+  return text.length <= MAX_SHORT_WORD_LENGTH;
+}
+
+/** Links each row to the next one on `axis` that continues it. Rows of real words go first. */
 function chainRows(
   rows: Row[],
   axis: 'x' | 'y',
   isContinuation: (last: Row, next: Row) => boolean,
 ): Row[][] {
+  const remainingRows = sortBy(rows, [row => row.box[axis]]);
   const chains: Row[][] = [];
-  for (const row of [...rows].sort(
-    (first, second) => first.box[axis] - second.box[axis],
-  )) {
-    const chain = chains.find(candidate =>
-      isContinuation(candidate[candidate.length - 1], row),
-    );
-    if (chain) {
-      chain.push(row);
-    } else {
-      chains.push([row]);
+  while (remainingRows.length > 0) {
+    const chain = remainingRows.splice(0, 1);
+    for (let index = 0; index < chain.length; index++) {
+      const candidates = remainingRows.filter(row =>
+        isContinuation(chain[index], row),
+      );
+      const nextRow =
+        candidates.find(row => !row.words.every(isShortWord)) ??
+        candidates.at(0);
+      if (nextRow) {
+        chain.push(nextRow);
+        pull(remainingRows, [nextRow]);
+      }
     }
+    chains.push(chain);
   }
   return chains;
 }
@@ -133,10 +142,21 @@ export function buildTextBlocks(
     const characterWidths = words.flatMap(({text}, index) =>
       2 * text.length > longestLength ? boxes[index].w / text.length : [],
     );
+    const characterWidth = median(characterWidths);
+    const isNear = (left?: Rect, right?: Rect): boolean =>
+      left !== undefined &&
+      right !== undefined &&
+      right.x - left.x - left.w < MAX_SHORT_WORD_GAP * characterWidth;
+    const textBoxes = boxes.filter(
+      (box, index) =>
+        !isShortWord(words[index]) ||
+        isNear(boxes[index - 1], box) ||
+        isNear(box, boxes[index + 1]),
+    );
     return {
       words,
-      box: boxes.reduce(unionRects),
-      characterWidth: median(characterWidths),
+      box: (textBoxes.length > 0 ? textBoxes : boxes).reduce(unionRects),
+      characterWidth,
     };
   }
 

@@ -98,7 +98,9 @@ export function startTextScan(job: ProjectJob): TextScan {
         lines: await pendingSample.lines,
       };
       readSamples.push(sample);
-      await tracker.addSightings(await findSightings(job, sample, finders));
+      await tracker.addSightings(
+        await findSightings(job, sample, finders, step.frame),
+      );
     }
   }
 

@@ -1,6 +1,7 @@
 import {maxBy, sortBy, uniqBy} from 'es-toolkit';
 import type {Point} from '../../../models';
 import type {Frame} from '../../interfaces';
+import type {ProjectJob} from '../../jobs/projectJob';
 import {compareTemplate, type Match} from './compareTemplate';
 import {EXACT_SCORE, refineMatch, searchAxis} from './searchTemplate';
 import {
@@ -132,11 +133,12 @@ function isOtherContent(
   });
 }
 
-function findBestMatch(
+async function findBestMatch(
+  job: ProjectJob,
   state: ContentState,
   transition: Transition,
   placements: Placement[],
-): Match | undefined {
+): Promise<Match | undefined> {
   const {template} = state;
   const mainPlacement = shiftPlacement(
     state.placement,
@@ -158,6 +160,7 @@ function findBestMatch(
   );
   const matches: Match[] = [];
   for (const candidate of candidates.slice(0, REFINED_CANDIDATE_COUNT)) {
+    await job.yieldIfDue();
     const match = refineMatch(template, transition.to, candidate);
     const isPredicted =
       followsMainShift(match) ||
@@ -172,6 +175,7 @@ function findBestMatch(
       }
     }
   }
+  await job.yieldIfDue();
   return maxBy(matches, getRank);
 }
 
@@ -195,13 +199,19 @@ function findBestPartMatch(
  * are tried first, and the costly search only when they fail. Content that `isLost` is not
  * searched, and only a clear match finds it again.
  */
-export function locateContent(
+export async function locateContent(
+  job: ProjectJob,
   state: ContentState,
   transition: Transition,
   isLost: boolean,
-): Location | undefined {
+): Promise<Location | undefined> {
   const predictions = predictPlacements(state, transition);
-  const predictedMatch = findBestMatch(state, transition, predictions);
+  const predictedMatch = await findBestMatch(
+    job,
+    state,
+    transition,
+    predictions,
+  );
   if (predictedMatch && predictedMatch.score >= STRONG_SCORE) {
     return {placement: predictedMatch.placement, isCertain: true};
   }
@@ -219,7 +229,9 @@ export function locateContent(
   if (isLost) {
     return undefined;
   }
-  const searchedMatch = findBestMatch(
+  await job.yieldIfDue();
+  const searchedMatch = await findBestMatch(
+    job,
     state,
     transition,
     searchPlacements(state, transition.to),

@@ -1,6 +1,7 @@
 import {compact, isEqual} from 'es-toolkit';
 import type {Point, Rect, TimedRect} from '../../../models';
 import type {Frame} from '../../interfaces';
+import type {ProjectJob} from '../../jobs/projectJob';
 import {
   expandRect,
   getArea,
@@ -179,7 +180,11 @@ function followEstimate(trace: Trace, transition: Transition): void {
   );
 }
 
-export function advanceTrace(trace: Trace, frameTransition: Transition): void {
+export async function advanceTrace(
+  job: ProjectJob,
+  trace: Trace,
+  frameTransition: Transition,
+): Promise<void> {
   const transition = trace.target.isSideways
     ? transposeTransition(frameTransition)
     : frameTransition;
@@ -200,7 +205,12 @@ export function advanceTrace(trace: Trace, frameTransition: Transition): void {
     trace.velocity = AT_REST;
   }
   trace.changedAtMs = atMs;
-  const location = locateContent(trace, transition, trace.lostStepCount > 0);
+  const location = await locateContent(
+    job,
+    trace,
+    transition,
+    trace.lostStepCount > 0,
+  );
   if (location) {
     followMatch(trace, location, atMs);
   } else {

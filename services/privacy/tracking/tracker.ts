@@ -158,7 +158,7 @@ export function createTracker<Sighting extends Target>(
         if (transition.to.atMs <= sightedAtMs && sightedAtMs > 0) {
           endTrace(trace, transition.atMs);
         } else {
-          advanceTrace(trace, transition);
+          await advanceTrace(job, trace, transition);
         }
         await job.yieldIfDue();
       }
@@ -176,7 +176,7 @@ export function createTracker<Sighting extends Target>(
       if (previousStep && followers.length > 0) {
         const transition = createTransition(previousStep.frame, step, 1);
         for (const {trace} of followers) {
-          advanceTrace(trace, transition);
+          await advanceTrace(job, trace, transition);
           await job.yieldIfDue();
         }
         followers = collectEnded(followers);
