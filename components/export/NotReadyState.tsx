@@ -13,12 +13,18 @@ import {
   useRootNavigation,
 } from '../generic';
 
-type NotReadyStateProps = {project: Project; isVideoMissing: boolean};
+type NotReadyStateProps = {
+  project: Project;
+  isVideoMissing: boolean;
+  /** Above a list of past exports. */
+  isInline?: boolean;
+};
 
-/** Replaces the form while no export can start. Past exports stay available below it. */
+/** Replaces the form while no export can start. */
 export function NotReadyState({
   project,
   isVideoMissing,
+  isInline,
 }: NotReadyStateProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
@@ -34,7 +40,7 @@ export function NotReadyState({
 
   if (isVideoMissing) {
     return (
-      <ErrorState code="video/missing" isInline>
+      <ErrorState code="video/missing" isInline={isInline}>
         {backButton}
       </ErrorState>
     );
@@ -46,13 +52,17 @@ export function NotReadyState({
         tone="error"
         title={title}
         message={describeError(project.errorCode).message}
-        isInline>
+        isInline={isInline}>
         {backButton}
       </EmptyState>
     );
   }
   return (
-    <EmptyState icon={ScanSearch} title={title} message={remedy} isInline>
+    <EmptyState
+      icon={ScanSearch}
+      title={title}
+      message={remedy}
+      isInline={isInline}>
       <ProgressBar
         fraction={progress?.totalFraction}
         label={t('privacyReview.notReady.title')}

@@ -71,6 +71,14 @@ function ExportContent({project}: {project: Project}): ReactElement {
     onSuccess: actions.shareNewExports,
   });
 
+  if (!isReady && records.length === 0) {
+    return (
+      <Screen title={t('exportScreen.title')}>
+        <NotReadyState project={project} isVideoMissing={isVideoMissing} />
+      </Screen>
+    );
+  }
+
   // Pinned in a short window or with large text, it would leave the list little room.
   const isWarningPinned = !isShortWindow && !isLargeText;
   const warning = <NoticeStrip message={t('common.detectionWarning')} />;

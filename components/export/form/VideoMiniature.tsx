@@ -15,7 +15,7 @@ import {buildLayers} from '../../../services/export/video/buildRenderPlan';
 import {getVideoLayout} from '../../../services/export/video/videoLayout';
 import {mapToRegion, scaleToLongSide} from '../../../services/video/rects';
 import {getRotationAt} from '../../../services/video/rotation';
-import {createThemedStyles} from '../../../stylesheets';
+import {darkColors} from '../../../stylesheets';
 import {
   useIsShortWindow,
   useIsWideLayout,
@@ -56,11 +56,10 @@ function getBox(
 }
 
 /** One frame of the project, arranged by the code that plans the exported video. */
-export const VideoMiniature = memo(function VideoMiniature({
+export const VideoMiniature = memo(function VideoMiniatureContent({
   project,
   format,
 }: VideoMiniatureProps): ReactElement {
-  const styles = useStyles();
   const {files} = useServices().storage;
   const isWide = useIsWideLayout();
   const isShort = useIsShortWindow();
@@ -112,18 +111,15 @@ export const VideoMiniature = memo(function VideoMiniature({
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   container: {alignItems: 'center', justifyContent: 'center'},
   canvas: {
     boxSizing: 'content-box',
     borderWidth: 2,
-    borderColor: colors.playerBackground,
+    borderColor: darkColors.appBarBackground,
     borderRadius: 4,
-    outlineWidth: StyleSheet.hairlineWidth,
-    outlineStyle: 'solid',
-    outlineColor: colors.outline,
-    backgroundColor: colors.playerBackground,
+    backgroundColor: darkColors.appBarBackground,
   },
   layer: {position: 'absolute', borderRadius: 2, overflow: 'hidden'},
-  image: {position: 'absolute', backgroundColor: colors.outline},
-}));
+  image: {position: 'absolute', backgroundColor: darkColors.secondaryText},
+});
