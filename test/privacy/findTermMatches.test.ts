@@ -36,3 +36,7 @@ it.each([
 
   expect(values).toEqual(expected);
 });
+
+it('does not find a name that function words spell by chance', () => {
+  expect(findTermMatches('This is a test', 'Isa')).toEqual([]);
+});

@@ -6,6 +6,7 @@ import {
 import {countDigits, repairDigits} from './digits';
 import {normalizeText} from './normalizeText';
 import {findCardNumbers} from './patterns/cardNumber';
+import {findDictatedPhones} from './patterns/dictatedPhone';
 import {findEmails} from './patterns/email';
 import {
   findInternationalPhones,
@@ -46,6 +47,7 @@ const NUMBER_PATTERNS: Pattern[] = [
   ['phone', findNorthAmericanPhones],
   ['cardNumber', findCardNumbers],
   ['phone', findPhones],
+  ['phone', findDictatedPhones],
 ];
 
 function applyPatterns(

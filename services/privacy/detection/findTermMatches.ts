@@ -3,6 +3,7 @@ import {
   splitKeyedWords,
   type KeyedWord,
 } from './comparisonKey';
+import {isAccidentalMatch} from './functionWords';
 import type {TextRange} from './textRanges';
 
 /** Separates a term that is distinctive inside a word (nlindqvist) from one that is not (Ann in Channel). */
@@ -59,6 +60,8 @@ export function findTermInWords(
 export function findTermMatches(text: string, term: string): TextRange[] {
   const termKey = getComparisonKey(term);
   return termKey && getComparisonKey(text).includes(termKey)
-    ? findTermInWords(splitKeyedWords(text), termKey)
+    ? findTermInWords(splitKeyedWords(text), termKey).filter(
+        ({start, end}) => !isAccidentalMatch(text.slice(start, end), [term]),
+      )
     : [];
 }

@@ -1,5 +1,6 @@
 import {LETTERS, UNSPACED_LETTERS} from '../normalizeText';
 import {findSpans, type TextRange} from '../textRanges';
+import {MAIL_PROVIDER} from './mailProviders';
 import {COMMON_TOP_LEVEL_DOMAIN} from './topLevelDomains';
 
 /** The limits of RFC 5321. They bound the work per at sign. */
@@ -41,6 +42,10 @@ const WRAPPED_DOMAIN = new RegExp(
 const TRUNCATED_DOMAIN = new RegExp(
   String.raw`^(?:${LABEL}(?:\.${LABEL})*\.?)?(?=…|\.\.\.)`,
 );
+const CLIPPED_PROVIDER_DOMAIN = new RegExp(
+  String.raw`^${MAIL_PROVIDER}(?:\.[a-z])?\b`,
+  'i',
+);
 const COMMON_DOMAIN = new RegExp(
   String.raw`\.${COMMON_TOP_LEVEL_DOMAIN}$`,
   'i',
@@ -73,7 +78,9 @@ function measureDomain(text: string, atSign: string): number | undefined {
   if (length > 0) {
     return length;
   }
-  return isExact ? TRUNCATED_DOMAIN.exec(text)?.[0].length : undefined;
+  const partialDomain =
+    TRUNCATED_DOMAIN.exec(text) ?? CLIPPED_PROVIDER_DOMAIN.exec(text);
+  return isExact ? partialDomain?.[0].length : undefined;
 }
 
 export function findEmails(text: string): TextRange[] {

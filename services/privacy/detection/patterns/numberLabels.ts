@@ -4,7 +4,7 @@ import {getTextBefore} from '../textRanges';
 const LABEL_WINDOW_LENGTH = 40;
 
 const PHONE_WORDS = [
-  't[eé]l|t[eé]l[eé](?:ph|f)o[a-z]*|phone|mob|mobile?|m[oó]vil|mobiel|cell[a-z]*|fax|sms|whatsapp|wa.me|hotline',
+  't[eé]l|t[eé]l[eé](?:ph|f)o[a-z]*|phone|mob|mobile?|m[oó]vil|mobiel|cell[a-z]*|fax|sms|whatsapp|wa.me|hotline|contacto?|kontakt|contatto',
   'call|caller|dial|ring|handy[a-z]*|ruf[a-z]*|ll[aá]m[a-z]*|celular|portable|appel[a-z]*|chiam[a-z]*|bel',
   'my number|meine nummer|mi n[uú]mero|mon num[eé]ro|mio numero|mijn nummer',
 ].join('|');

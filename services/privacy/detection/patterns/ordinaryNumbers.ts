@@ -43,6 +43,8 @@ const NEVER_PHONE = compileAlternatives([
   // 12/28 and 24.12.
   String.raw`(?<!\d[./])${DAY}/(?:${YEAR}|\d\d?)(?!/\d)`,
   String.raw`(?<!\d\.)${DAY}\.${DAY}\.`,
+  // The number of a list item.
+  String.raw`(?<=\n)[1-9](?=[.)] [a-z])`,
   // 1021-1040 of 5230
   String.raw`(?<!\d[ -])\d{1,7}-\d{1,7}(?= (?:of|von|de|sur|di|van) \d)`,
   // 1 350 000,00

@@ -37,7 +37,8 @@ const COMPACT_DATE =
 const ROUND_QUANTITY =
   /^(?:[1-9]\d?(?: \d{3}){2}|[1-9]\d{0,2}(?: \d{3})+ 000|[1-9]\d{0,2}0{5,})$/;
 const ROUND_RANGE = /^[1-9]\d+[05][01]-[1-9]\d+[05]0$/;
-const YEAR_LIST = /^(?:(?:19|20)\d\d ?)+$/;
+/** A spoken year is two numbers: "twenty twenty-four". */
+const YEAR_LIST = /^(?:(?:19|20) ?\d\d ?)+$/;
 const SCORE_LIST = /^\d{1,4}-\d{1,3}(?:,? \d{1,4}-\d{1,3})+$/;
 const KEYBOARD_ROW = '01234567890';
 

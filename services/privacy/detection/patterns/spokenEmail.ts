@@ -6,6 +6,7 @@ import {
   type TextRange,
   type TextSpan,
 } from '../textRanges';
+import {MAIL_PROVIDER} from './mailProviders';
 import {COMMON_TOP_LEVEL_DOMAIN} from './topLevelDomains';
 
 /** Characters read on each side of the spoken at sign. Bounds the work per occurrence. */
@@ -29,6 +30,7 @@ const DOMAIN = new RegExp(
   String.raw`^(?:[a-z]+ (?=[a-z]+ (?:${DOT}) (?:com|org|net)\b))?${LABEL}(?:(?:\s(?:${PUNCTUATION})\s|\.)${LABEL}){0,5}(?:,?\s(?:${DOT})\s|\.| ?[[(]dot[\])] ?)${COMMON_TOP_LEVEL_DOMAIN}(?![${LETTERS}\d])`,
   'i',
 );
+const PROVIDER_NAME = new RegExp(String.raw`^${MAIL_PROVIDER}\b`, 'i');
 const SPOKEN_DOT = new RegExp(String.raw`\b(?:${DOT})\b`, 'i');
 const LOCAL_WORD = new RegExp(
   String.raw`(?:${PUNCTUATION})(?=\s)|[${LETTERS}\d](?:[${LETTERS}\d._+'-]*[${LETTERS}\d])?`,
@@ -94,7 +96,8 @@ function isMailboxLikely(
     (SPOKEN_DOT.test(domain) ||
       /[\s._\d]/.test(localPart) ||
       ANNOUNCED_WORD.test(textBefore) ||
-      MAIL_CUE.test(`${textBefore} ${domain}`))
+      MAIL_CUE.test(textBefore) ||
+      (domain.includes('.') && MAIL_CUE.test(domain)))
   );
 }
 
@@ -103,9 +106,9 @@ export function findSpokenEmails(text: string): TextRange[] {
   const ranges: TextRange[] = [];
   for (const atWord of findSpans(text, AT_WORD)) {
     const previousEnd = ranges.at(-1)?.end ?? 0;
-    const domain = DOMAIN.exec(
-      text.slice(atWord.end, atWord.end + MAX_PART_LENGTH),
-    )?.[0];
+    const textAfter = text.slice(atWord.end, atWord.end + MAX_PART_LENGTH);
+    const domain = (DOMAIN.exec(textAfter) ??
+      PROVIDER_NAME.exec(textAfter))?.[0];
     if (!domain || atWord.start <= previousEnd) {
       continue;
     }

@@ -30,6 +30,8 @@ const CHARACTER_RUN = /[\w-]+/g;
 const LONG_FRAGMENT = /[\w-]{12}/;
 const SECRET_LABEL =
   /(?:key|token|secret|bearer|pass(?:word|phrase|wort|e)|schlüssel|clave|contraseña|clé|chiave|sleutel|wachtwoord)\W{1,4}$/i;
+/** Starts a compound without a capital: 2-Faktor-Authentifizierung, e-mailinstellingen. */
+const COMPOUND_PREFIX = /^(?:\d|e|wifi|sms|vpn|usb|gps)-/;
 const WORD_CASING =
   /^(?:[A-Z]+|[A-Z]{0,3}[a-z]{2,}(?:[A-Z][a-z]{2,}|In|On|Of|To|By|Id)*)$/;
 const CONSONANT_CLUSTER = /sch|ch|ck|ng|st|tz|pf|th|sh|sp|ll|ss|tt/g;
@@ -46,12 +48,13 @@ function isPronounceable(letters: string): boolean {
   );
 }
 
-/** A long word, a class name, or a capitalized compound with hyphens. */
+/** A long word, a class name, or a compound with hyphens. */
 function isOrdinaryWord(text: string): boolean {
-  const parts = text.split('-').filter(Boolean);
+  const word = text.replace(COMPOUND_PREFIX, '');
+  const parts = word.split('-').filter(Boolean);
   return (
     (parts.length === 1 ||
-      (parts.length <= MAX_COMPOUND_PART_COUNT && /^[A-Z]/.test(text))) &&
+      (parts.length <= MAX_COMPOUND_PART_COUNT && /^[A-Z]/.test(word))) &&
     parts.every(part => WORD_CASING.test(part)) &&
     isPronounceable(parts.join(''))
   );
