@@ -48,6 +48,41 @@ describe('refineInstructionByRules', () => {
     expect(refineInstructionByRules(text, 'en-US')).toBe(text);
   });
 
+  it.each([
+    ['en-US', 'I keep getting an error.'],
+    ['en-US', 'You can change this later.'],
+    ['en-US', 'Selected items turn blue.'],
+    ['en-US', 'Tapping Save crashes the app.'],
+    ['en-US', 'Now that it works, close the app.'],
+    ['en-US', 'So far nothing happens.'],
+    ['en-US', 'OK closes the dialog.'],
+    ['en-US', 'I enter my password.'],
+    ['en-US', 'On the other hand, use a card.'],
+    ['en-US', 'Ask Um Jiwon.'],
+    ['en-US', 'SIM PIN.'],
+    ['de-DE', 'Dann öffnet sich das Menü.'],
+    ['de-DE', 'Eigentlich sollte hier eine Liste stehen.'],
+    ['de-DE', 'Danach speichere ich alles.'],
+    ['de-DE', 'Wir öffnen das Menü und tippen auf Konto.'],
+    ['de-DE', 'Gib die Straße bzw. das Postfach ein.'],
+    ['es-ES', 'Ahora mismo no funciona.'],
+    ['es-ES', 'Vale la pena esperar.'],
+    ['es-ES', 'Abrir la app tarda mucho.'],
+    ['es-ES', 'Abrimos el menú y tocamos Cuenta.'],
+    ['fr-FR', 'Maintenant que tout marche, fermez la page.'],
+    ['fr-FR', 'Voilà le résultat.'],
+    ['fr-FR', 'Le texte apparaît en gros caractères.'],
+    ['fr-FR', 'On ouvre le menu et on choisit Compte.'],
+    ['it-IT', 'Ecco il risultato.'],
+    ['it-IT', 'Aprire il file richiede tempo.'],
+    ['it-IT', 'Diciamo che funziona.'],
+    ['nl-NL', 'Nu zie je de lijst.'],
+    ['nl-NL', 'Dan kies je een kaart.'],
+    ['nl-NL', 'Vul een naam in, bijv. die van jezelf.'],
+  ] as const)('keeps the ordinary %s sentence %j', (language, text) => {
+    expect(refineInstructionByRules(text, language)).toBe(text);
+  });
+
   it('keeps an instruction that a final period would make too long', () => {
     const text = 'Word '.repeat(199) + 'Words';
 

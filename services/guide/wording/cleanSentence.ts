@@ -1,6 +1,7 @@
 import {getLanguageCode, type LanguageTag} from '../../../models';
 import {
-  createPrefixPattern,
+  getPrefixPattern,
+  hasPhrase,
   removeLeadingPhrases,
   removePhrases,
 } from './phrases';
@@ -10,27 +11,30 @@ export function startsWithImperative(
   sentence: string,
   language: LanguageTag,
 ): boolean {
-  return createPrefixPattern(
+  return getPrefixPattern(
     VOCABULARIES[getLanguageCode(language)].imperatives,
   ).test(sentence);
 }
 
 /** Returns `sentence` unchanged when it describes no known action. */
 function toImperative(sentence: string, language: LanguageTag): string {
-  const {openers, leadIns, imperativesByPhrase} =
+  const {openers, leadIns, imperativesByPhrase, statementMarkers} =
     VOCABULARIES[getLanguageCode(language)];
   let candidate = removeLeadingPhrases(sentence, `${leadIns}|${openers}`);
   for (const [phrases, imperative] of Object.entries(imperativesByPhrase)) {
-    candidate = candidate.replace(createPrefixPattern(phrases), imperative);
+    candidate = candidate.replace(getPrefixPattern(phrases), imperative);
   }
-  return startsWithImperative(candidate, language) ? candidate : sentence;
+  const isInstruction =
+    startsWithImperative(candidate, language) &&
+    !hasPhrase(candidate, statementMarkers);
+  return isInstruction ? candidate : sentence;
 }
 
-/** Leaves a first word such as "iPhone" or an address, and a sentence with a code in it, as they are. */
-function toSentenceCase(sentence: string): string {
-  const isUppercase = /^[^\p{Ll}\d]*\p{Lu}{2} \p{Lu}[^\p{Ll}\d]*$/u.test(
-    sentence,
-  );
+/** Leaves a first word such as "iPhone" or an address, a sentence with a code in it, and bare acronyms, as they are. */
+function toSentenceCase(sentence: string, language: LanguageTag): string {
+  const isUppercase =
+    /^[^\p{Ll}\d]*\p{Lu}{2} \p{Lu}[^\p{Ll}\d]*$/u.test(sentence) &&
+    startsWithImperative(sentence, language);
   return (isUppercase ? sentence.toLowerCase() : sentence).replace(
     /^[¿¡]?\p{Ll}(?=[\p{Ll}'’]*[,.!?:]?(?:\s|$))/u,
     prefix => prefix.toUpperCase(),
@@ -44,7 +48,10 @@ export function cleanSentence(sentence: string, language: LanguageTag): string {
     removePhrases(sentence, fillers).replace(/^[,.!?… ]*(?: |$)/, ''),
     openers,
   );
-  const cleanedSentence = toSentenceCase(toImperative(content, language));
+  const cleanedSentence = toSentenceCase(
+    toImperative(content, language),
+    language,
+  );
   // One removal can expose another.
   return cleanedSentence === sentence
     ? sentence

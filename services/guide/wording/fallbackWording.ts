@@ -7,8 +7,11 @@ import {
 import {cleanNarration} from './cleanNarration';
 import {cleanSentence, startsWithImperative} from './cleanSentence';
 import {mapSentences} from './mapSentences';
-import {createPrefixPattern} from './phrases';
+import {getPrefixPattern} from './phrases';
 import {VOCABULARIES} from './vocabulary';
+
+/** A capital or a quoted label's placeholder. Tells "On the Account screen" from "On the other hand". */
+const NAME_PATTERN = /[\p{Lu}\ue000-\uf8ff]/u;
 
 /** Rewrites "On the Account screen, tap X." as "Tap X on the Account screen." */
 function moveLocationToEnd(sentence: string, language: LanguageTag): string {
@@ -16,7 +19,8 @@ function moveLocationToEnd(sentence: string, language: LanguageTag): string {
     /^([^,]+), ([^,]+)\.$/.exec(sentence) ?? [];
   const {locationPrefixes} = VOCABULARIES[getLanguageCode(language)];
   if (
-    !createPrefixPattern(locationPrefixes).test(location) ||
+    !getPrefixPattern(locationPrefixes).test(location) ||
+    !NAME_PATTERN.test(location.slice(1)) ||
     !startsWithImperative(action, language)
   ) {
     return sentence;

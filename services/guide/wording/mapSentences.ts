@@ -5,8 +5,12 @@ const QUOTED_LABEL_PATTERN =
 const FIRST_PLACEHOLDER_CODE = 0xe000;
 const PLACEHOLDER_PATTERN = /[\ue000-\uf8ff]/g;
 
-/** Two characters before the punctuation separate a sentence end from an abbreviation such as "e.g.". */
-const SENTENCE_BOUNDARY_PATTERN = /(?<=(?:[^\s.]{2}|[\ue000-\uf8ff])[.!?]) /;
+const ABBREVIATIONS =
+  'approx|etc|incl|vs|bzw|ca|evtl|ggf|inkl|usw|aprox|p. ej|p. ex|par ex|ad es|ecc|bijv|enz';
+/** Two characters before the punctuation separate a sentence end from initials such as "e.g.". */
+const SENTENCE_BOUNDARY_PATTERN = new RegExp(
+  String.raw`(?<=(?:[^\s.]{2}|[\ue000-\uf8ff])[.!?])(?<!\b(?:${ABBREVIATIONS})\.) `,
+);
 
 /** Edits each sentence of `text`, keeping line breaks. `editSentence` cannot change quoted labels. */
 export function mapSentences(
