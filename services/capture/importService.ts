@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit';
 import {
   toAppError,
   type Broadcast,
@@ -73,7 +74,8 @@ export function createImportService(
       throw toAppError(error, 'storage/write-failed');
     }
     processing.startProcessing(project.id);
-    await broadcastInbox.deleteEntry(broadcast.name);
+    // The import has succeeded, and the next launch deletes a sidecar that is left behind.
+    await broadcastInbox.deleteEntry(broadcast.name).catch(noop);
     return project.id;
   }
 

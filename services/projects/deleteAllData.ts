@@ -1,6 +1,7 @@
 import {AppError, toAppError} from '../../models';
 import type {BroadcastInbox} from '../interfaces';
 import type {ServiceContext} from '../serviceContext';
+import type {Storage} from '../storage';
 import {writeSchemaVersion} from '../storage/migrations';
 import {
   EXPORTS_DIRECTORY,
@@ -23,23 +24,34 @@ async function clearInbox(inbox: BroadcastInbox): Promise<void> {
   }
 }
 
+function assertNoRecording(storage: Storage, isBroadcasting: boolean): void {
+  if (
+    isBroadcasting ||
+    storage.projects.listProjects().some(({status}) => status === 'recording')
+  ) {
+    throw new AppError('capture/busy', 'a recording is in progress');
+  }
+}
+
+function listProjectIds({projects}: Storage): string[] {
+  return [
+    ...projects.listProjects().map(project => project.id),
+    ...projects.listCorruptProjectIds(),
+  ];
+}
+
 /** Returns the app to its freshly installed state. Rejects with `capture/busy` during a recording. */
 export async function deleteAllData(context: ServiceContext): Promise<void> {
   const {platform, storage} = context;
   const isBroadcasting =
     (await platform.captureService.getAvailability()) === 'broadcasting';
-  const projects = storage.projects.listProjects();
-  if (
-    isBroadcasting ||
-    projects.some(project => project.status === 'recording')
-  ) {
-    throw new AppError('capture/busy', 'a recording is in progress');
-  }
-  for (const projectId of [
-    ...projects.map(project => project.id),
-    ...storage.projects.listCorruptProjectIds(),
-  ]) {
-    await deleteProject(context, projectId);
+  assertNoRecording(storage, isBroadcasting);
+
+  // The inbox is emptied first, and the list is read again each time, since an import can add a project meanwhile.
+  await clearInbox(platform.broadcastInbox);
+  while (listProjectIds(storage).length > 0) {
+    assertNoRecording(storage, isBroadcasting);
+    await deleteProject(context, listProjectIds(storage)[0]);
   }
   for (const directory of [
     PROJECTS_DIRECTORY,
@@ -51,7 +63,6 @@ export async function deleteAllData(context: ServiceContext): Promise<void> {
   storage.settings.resetSettings();
   platform.keyValueStore.deleteAllKeys();
   writeSchemaVersion(platform.keyValueStore);
-  await clearInbox(platform.broadcastInbox);
   await platform.fileSystem.clearCaches();
   await platform.notifier.cancelAllNotifications();
 }

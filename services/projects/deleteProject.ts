@@ -17,7 +17,14 @@ export async function deleteProject(
   await jobs.cancelJobs(projectId);
   if (await fileSystem.exists(directory)) {
     await fileSystem.deletePath(tombstoneDirectory);
-    await fileSystem.movePath(directory, tombstoneDirectory);
+    await fileSystem
+      .movePath(directory, tombstoneDirectory)
+      .catch(async error => {
+        // A concurrent deletion of the same project may have moved it first.
+        if (await fileSystem.exists(directory)) {
+          throw error;
+        }
+      });
   }
   storage.deleteProjectRecords(projectId);
   // Until the record was deleted, an open screen could start another job.

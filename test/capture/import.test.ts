@@ -62,3 +62,16 @@ it('does not list a running broadcast as interrupted', async () => {
 
   expect((await imports.listInbox()).interruptedVideos).toEqual([]);
 });
+
+it('reports success when only the sidecar cannot be deleted', async () => {
+  const {imports, platform, storage, jobs, broadcasts} =
+    await startWithBroadcast();
+  jest
+    .spyOn(platform.broadcastInbox, 'deleteEntry')
+    .mockRejectedValue(new Error('deleteEntry failed'));
+
+  const projectId = await imports.importBroadcast(broadcasts[0]);
+  await jobs.waitUntilIdle();
+
+  expect(storage.projects.getProject(projectId).status).toBe('ready');
+});

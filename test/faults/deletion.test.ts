@@ -96,3 +96,21 @@ it('refuses to delete all data during a recording', async () => {
     code: 'capture/busy',
   });
 });
+
+it('leaves no project of an import that starts while all data is deleted', async () => {
+  const {services, fakes} = await startWithReadyProject();
+  await fakes.addBroadcast();
+  const {broadcasts} = await services.imports.listInbox();
+  const firstDeletion = new Promise<void>(resolve =>
+    services.storage.subscribe(resolve),
+  );
+
+  await Promise.allSettled([
+    deleteAllData(services),
+    firstDeletion.then(() => services.imports.importBroadcast(broadcasts[0])),
+  ]);
+  await services.jobs.waitUntilIdle();
+
+  expect(services.storage.projects.listProjects()).toEqual([]);
+  expect(await listRemainingData(services)).toEqual(['schemaVersion']);
+});
