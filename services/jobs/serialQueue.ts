@@ -11,10 +11,10 @@ export function createSerialQueue(): EnqueueTask {
 
   return async (signal, task) => {
     throwIfAborted(signal);
-    const abortion = new Promise(resolve =>
+    const abortEvent = new Promise(resolve =>
       signal.addEventListener('abort', resolve),
     );
-    const result = Promise.race([queueTail, abortion]).then(() => {
+    const result = Promise.race([queueTail, abortEvent]).then(() => {
       throwIfAborted(signal);
       return task();
     });

@@ -1,8 +1,6 @@
 import type {StoreApi} from 'zustand/vanilla';
 import type {ProgressListener} from '../../interfaces';
-
-/** Smaller changes are invisible in a progress bar and would only cause renders. */
-const MIN_PROGRESS_STEP = 0.005;
+import {MIN_PROGRESS_STEP} from '../../jobs/progressStep';
 
 /** One request that is queued or running. Its records tell which format is being written. */
 export type ExportProgress = {
@@ -29,7 +27,7 @@ export function addProgressEntry(
   );
   return {
     onProgress(fraction) {
-      if (fraction - reportedFraction >= MIN_PROGRESS_STEP) {
+      if (fraction === 1 || fraction - reportedFraction >= MIN_PROGRESS_STEP) {
         reportedFraction = fraction;
         store.setState(
           entries =>

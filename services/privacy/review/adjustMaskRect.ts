@@ -4,7 +4,7 @@ import {getArea, intersectRects, unionRects} from '../../video/rects';
 import {getNearestContentRects} from './maskRegions';
 
 /** Fraction of the frame. Separates a rect that can still be seen and selected from a collapsed one. */
-export const MIN_MASK_SIZE = 0.005;
+const MIN_MASK_SIZE = 0.005;
 
 /** A rect's extent along one axis. */
 type Interval = {start: number; size: number};

@@ -1,12 +1,10 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {ProgressListener} from '../../interfaces';
 import {throwIfAborted} from '../../jobs/cancellation';
+import {MIN_PROGRESS_STEP} from '../../jobs/progressStep';
 import type {ProjectJob} from '../../jobs/projectJob';
 import {runResumable} from '../../jobs/runResumable';
 import type {ServiceContext} from '../../serviceContext';
-
-/** Smaller changes are invisible in a progress bar and would only cause renders. */
-const MIN_PROGRESS_STEP = 0.01;
 
 export type ActiveScan = {
   projectId: string;
