@@ -63,6 +63,8 @@ export const projectSchema = z.object({
   trimRange: timeRangeSchema.optional(),
   customTerms: z.array(z.string().min(1).max(MAX_CUSTOM_TERM_LENGTH)),
   problemReport: problemReportSchema.optional(),
+  /** How many text samples were written; tells a lost or damaged file from a screen without text. */
+  textSampleCount: z.int().optional(),
   // Storage derives these three, so that listing projects reads no step or mask.
   stepCount: z.int(),
   suggestedMaskCount: z.int(),

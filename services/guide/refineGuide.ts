@@ -1,5 +1,6 @@
 import type {ProgressListener} from '../interfaces';
 import type {ProjectJob} from '../jobs/projectJob';
+import {createProjectRedactor} from '../privacy/redaction/projectRedactor';
 import {applyStepText, hasSameText, type StepText} from './stepEdits';
 import {refineStepText} from './wording/refineStepText';
 
@@ -36,14 +37,21 @@ export async function refineGuide(
   const isModelUsable =
     storage.settings.getSettings().isModelRefinementEnabled &&
     (await wordingRefiner.isEligible(project.language).catch(() => false));
+  const {redactText} = await createProjectRedactor(
+    storage,
+    project.id,
+    job.yieldIfDue,
+  );
   const steps = storage.steps.listRecords(project.id);
   const changes = new Map<string, TextChange>();
   const reverseChanges = new Map<string, TextChange>();
   for (const [index, step] of steps.entries()) {
+    // The model could shorten or respell a private value so that redaction no longer finds it.
+    const hasPrivateText = redactText(step.instruction) !== step.instruction;
     const refinedText = await refineStepText(
       step,
       project.language,
-      isModelUsable ? wordingRefiner : undefined,
+      isModelUsable && !hasPrivateText ? wordingRefiner : undefined,
     );
     if (!hasSameText(step, refinedText)) {
       changes.set(step.id, {previous: step, next: refinedText});

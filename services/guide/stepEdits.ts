@@ -61,10 +61,17 @@ export function mergeSteps(steps: Step[]): Step {
   };
 }
 
-/** Puts each of `originalSteps` back at its `order`, replacing a step that has its id. */
+/** Puts each of `originalSteps` back at its `order`, replacing a step that has its id or was regenerated from its action. */
 export function restoreSteps(steps: Step[], originalSteps: Step[]): Step[] {
   const originalIds = new Set(originalSteps.map(step => step.id));
-  const restoredSteps = steps.filter(step => !originalIds.has(step.id));
+  const actionTimesMs = new Set(
+    originalSteps.flatMap(step => step.actionTimesMs),
+  );
+  const isRegenerated = (step: Step): boolean =>
+    !step.locked && step.actionTimesMs.some(atMs => actionTimesMs.has(atMs));
+  const restoredSteps = steps.filter(
+    step => !originalIds.has(step.id) && !isRegenerated(step),
+  );
   for (const step of sortBy(originalSteps, ['order'])) {
     restoredSteps.splice(step.order, 0, step);
   }

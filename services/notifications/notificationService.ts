@@ -1,5 +1,6 @@
 import {i18n} from '../../translation';
 import type {NotificationTarget} from '../interfaces';
+import type {ProjectJob} from '../jobs/projectJob';
 import {createProjectRedactor} from '../privacy/redaction/projectRedactor';
 import type {ServiceContext} from '../serviceContext';
 
@@ -15,13 +16,30 @@ export type CompletionEvent = keyof typeof SCREENS_BY_EVENT;
 export type NotificationService = {
   /** The navigator reports the focused screen, which needs no notification about itself. */
   setVisibleTarget(target: NotificationTarget | undefined): void;
-  /** Never rejects: a job's outcome does not depend on its notification. */
-  notifyCompletion(projectId: string, event: CompletionEvent): Promise<void>;
+  /** Shows nothing for a cancelled job. Never rejects: a job's outcome does not depend on its notification. */
+  notifyCompletion(job: ProjectJob, event: CompletionEvent): Promise<void>;
 };
+
+/** Empty when the project's hidden values cannot be read. */
+async function readRedactedTitle({
+  storage,
+  project,
+  yieldIfDue,
+}: ProjectJob): Promise<string> {
+  try {
+    const redactor = await createProjectRedactor(
+      storage,
+      project.id,
+      yieldIfDue,
+    );
+    return redactor.redactText(storage.projects.getProject(project.id).title);
+  } catch {
+    return '';
+  }
+}
 
 export function createNotificationService({
   platform,
-  storage,
 }: ServiceContext): NotificationService {
   let visibleTarget: NotificationTarget | undefined;
 
@@ -29,7 +47,8 @@ export function createNotificationService({
     setVisibleTarget(target) {
       visibleTarget = target;
     },
-    async notifyCompletion(projectId, event) {
+    async notifyCompletion(job, event) {
+      const projectId = job.project.id;
       const screen = SCREENS_BY_EVENT[event];
       const isTargetVisible =
         visibleTarget?.projectId === projectId &&
@@ -37,12 +56,14 @@ export function createNotificationService({
       if (isTargetVisible && platform.appLifecycle.isForeground()) {
         return;
       }
+      const body = await readRedactedTitle(job);
+      if (job.signal.aborted) {
+        return;
+      }
       try {
-        const {title} = storage.projects.getProject(projectId);
-        const redactor = await createProjectRedactor(storage, projectId);
         await platform.notifier.showNotification({
           title: i18n.t(`notifications.${event}`),
-          body: redactor.redactText(title),
+          body,
           target: {projectId, screen},
         });
       } catch (error) {

@@ -1,6 +1,7 @@
 import {omit} from 'es-toolkit';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {toAppError, type Project} from '../../models';
+import {MIN_PROGRESS_STEP} from '../jobs/progressStep';
 import type {ProjectJob} from '../jobs/projectJob';
 import {createSerialQueue} from '../jobs/serialQueue';
 import {createSingleFlight} from '../jobs/singleFlight';
@@ -8,9 +9,6 @@ import type {NotificationService} from '../notifications/notificationService';
 import type {ServiceContext} from '../serviceContext';
 import {runPipeline, type BeginStage} from './pipeline';
 import {getTotalFraction, type ProcessingProgress} from './progress';
-
-/** Smaller changes are invisible in a progress bar and would only cause renders. */
-const MIN_PROGRESS_STEP = 0.01;
 
 export type ProcessingService = {
   /** By project id. A `processing` project without an entry has not reached its first stage. */
@@ -62,11 +60,11 @@ export function createProcessingService(
         status: 'ready',
         restartCount: 0,
       });
-      await notifications.notifyCompletion(projectId, 'processingDone');
+      await notifications.notifyCompletion(job, 'processingDone');
     } catch (error) {
       storage.projects.markProjectFailed(projectId, toAppError(error));
       if (!job.signal.aborted) {
-        await notifications.notifyCompletion(projectId, 'processingFailed');
+        await notifications.notifyCompletion(job, 'processingFailed');
       }
     } finally {
       progress.setState(omit(progress.getState(), [projectId]), true);

@@ -1,12 +1,13 @@
 import type {ProcessingNote} from '../../models';
 import type {ProgressListener} from '../interfaces';
 import type {ProjectJob} from '../jobs/projectJob';
+import {findSensitiveText} from '../privacy/detection';
 import {redactSegmentTexts} from '../privacy/redaction/redactSegments';
 import {createId} from '../storage/createId';
 
 /** Stores the transcript. Returns the note that explains an empty one. */
 export async function transcribeNarration(
-  {platform, storage, project, videoPath, signal}: ProjectJob,
+  {platform, storage, project, videoPath, signal, yieldIfDue}: ProjectJob,
   onProgress: ProgressListener,
 ): Promise<ProcessingNote | undefined> {
   if (!project.hasMic || !project.hasAudio) {
@@ -23,7 +24,11 @@ export async function transcribeNarration(
     return hasEarlierTranscript ? undefined : 'transcriptionUnsupported';
   }
   const segments = transcript.filter(segment => segment.text.trim());
-  const redactedTexts = redactSegmentTexts(segments);
+  const redactedTexts = await redactSegmentTexts(
+    segments,
+    findSensitiveText,
+    yieldIfDue,
+  );
   storage.transcriptSegments.saveRecords(
     project.id,
     segments.map((segment, index) => ({

@@ -102,7 +102,7 @@ export async function openStorage(
     ...lists,
     projects,
     settings: createSettingsRepository(platform, publishChange),
-    textSamples: createTextSampleRepository(platform, files),
+    textSamples: createTextSampleRepository(platform, files, projects),
     files,
     subscribe: revision.subscribe,
     deleteProjectRecords(projectId) {

@@ -1,6 +1,7 @@
 import {chunk, compact} from 'es-toolkit';
 import {z} from 'zod';
 import {
+  AppError,
   timeMsSchema,
   timeRangeSchema,
   type RecognizedLine,
@@ -10,6 +11,7 @@ import {
 import type {PlatformServices} from '../interfaces';
 import type {DataFiles} from './dataFiles';
 import {getTextSamplesPath} from './paths';
+import type {ProjectRepository} from './projectRepository';
 import {decodeRecord} from './recordCodec';
 
 /** Fractions are stored as integers, in units that are under a pixel of any screen. */
@@ -37,7 +39,10 @@ type StoredLine = z.infer<typeof storedLineSchema>;
 
 /** Recognized screen text, in one JSON Lines file per project. */
 export type TextSampleRepository = {
-  /** Sorted by `atMs`. Empty before the first scan. A corrupt sample is skipped. */
+  /**
+   * Sorted by `atMs`. Empty before the first scan. Redaction and term scans would miss the text of a
+   * lost sample, so that rejects with `recognition/failed` and fails a ready project, which offers Retry.
+   */
   readSamples(projectId: string): Promise<TextSample[]>;
   writeSamples(projectId: string, samples: TextSample[]): Promise<void>;
 };
@@ -92,6 +97,7 @@ function decodeSample(json: string): TextSample | undefined {
 export function createTextSampleRepository(
   {appLifecycle, fileSystem}: PlatformServices,
   files: DataFiles,
+  projects: ProjectRepository,
 ): TextSampleRepository {
   async function mapInBatches<Item, Result>(
     items: Item[],
@@ -105,14 +111,29 @@ export function createTextSampleRepository(
     return results;
   }
 
+  async function readIntactSamples(projectId: string): Promise<TextSample[]> {
+    // A missing file and one that is not UTF-8 both reject.
+    const content = await fileSystem
+      .readText(files.resolvePath(getTextSamplesPath(projectId)))
+      .catch(() => '');
+    return compact(await mapInBatches(content.split('\n'), decodeSample));
+  }
+
   return {
     async readSamples(projectId) {
-      const path = files.resolvePath(getTextSamplesPath(projectId));
-      if (!(await fileSystem.exists(path))) {
-        return [];
+      const samples = await readIntactSamples(projectId);
+      const {status, textSampleCount = 0} = projects.getProject(projectId);
+      if (samples.length >= textSampleCount) {
+        return samples;
       }
-      const jsonLines = (await fileSystem.readText(path)).split('\n');
-      return compact(await mapInBatches(jsonLines, decodeSample));
+      const error = new AppError(
+        'recognition/failed',
+        `project ${projectId} must have ${textSampleCount} text samples, read ${samples.length}`,
+      );
+      if (status === 'ready') {
+        projects.markProjectFailed(projectId, error);
+      }
+      throw error;
     },
     writeSamples: (projectId, samples) =>
       files.withTemporaryDirectory(async directory => {
@@ -120,6 +141,7 @@ export function createTextSampleRepository(
         const jsonLines = await mapInBatches(samples, encodeSample);
         await fileSystem.writeText(temporaryPath, jsonLines.join('\n'));
         await files.commitPath(temporaryPath, getTextSamplesPath(projectId));
+        projects.updateProject(projectId, {textSampleCount: samples.length});
       }),
   };
 }

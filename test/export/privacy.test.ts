@@ -110,6 +110,18 @@ describe('text', () => {
     },
   );
 
+  it('is redacted where a term spans two instructions', async () => {
+    const {exportText} = await setUpExports({
+      project: {customTerms: ['Maria Lindqvist']},
+      steps: [
+        createStep({instruction: 'Search for Maria.'}),
+        createStep({instruction: 'Lindqvist is the first result.'}),
+      ],
+    });
+
+    expect(await exportText('markdown')).not.toMatch(/Maria|Lindqvist/);
+  });
+
   it('is redacted in file names', async () => {
     const {exportFormats, listFileNames} = await setUpExports(content);
 

@@ -116,6 +116,18 @@ it('keeps a later edit when a deletion is undone', async () => {
   ]);
 });
 
+it('does not duplicate a regenerated step when its deletion is undone', async () => {
+  const {guide, listIds} = await createGuide([]);
+  await guide.regenerateGuide(PROJECT_ID, noop);
+  const stepIds = listIds();
+  const undoEdit = guide.deleteSteps(PROJECT_ID, stepIds);
+  await guide.regenerateGuide(PROJECT_ID, noop);
+
+  undoEdit();
+
+  expect(listIds()).toEqual(stepIds);
+});
+
 it('moves a step to the given index', async () => {
   const {guide, listIds} = await createGuide();
 
@@ -161,6 +173,20 @@ describe('refineWording', () => {
       expect(listSteps()[0].instruction).toBe(expected);
     },
   );
+
+  it('words an instruction with a private value by rules alone', async () => {
+    const {guide, storage, fakes, listSteps} = await createGuide([
+      'now tap Maria Lindqvist',
+    ]);
+    fakes.state.behaviors.wordingRefiner = 'normal';
+    storage.projects.updateProject(PROJECT_ID, {
+      customTerms: ['Maria Lindqvist'],
+    });
+
+    await guide.refineWording(PROJECT_ID, noop);
+
+    expect(listSteps()[0].instruction).toBe('Tap Maria Lindqvist.');
+  });
 
   it('restores the text on undo', async () => {
     const {guide, listSteps} = await createGuide(['now tap A']);

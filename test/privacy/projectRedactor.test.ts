@@ -110,12 +110,26 @@ describe('custom terms', () => {
     const {getMutedRanges} = await createRedactor([], [], ['Jose Ruiz']);
 
     expect(
-      getMutedRanges([
+      await getMutedRanges([
         {startMs: 0, endMs: 900, text: 'Ask José'},
         {startMs: 1000, endMs: 2000, text: 'Ruiz first'},
       ]),
     ).toEqual([{startMs: 0, endMs: 2000}]);
   });
+
+  it.each([
+    ['Ina', 'Ina logs in a second time', '[redacted] logs in a second time'],
+    ['Andi', 'And I call Andi', 'And I call [redacted]'],
+    ['lina', 'Ask Li Na', 'Ask [redacted]'],
+    ['Do An', 'ask do an', 'ask [redacted]'],
+  ])(
+    'tells the term %j from function words in %j',
+    async (term, text, expected) => {
+      const {redactText} = await createRedactor([], [], [term]);
+
+      expect(redactText(text)).toBe(expected);
+    },
+  );
 
   it('leaves an existing marker unchanged', async () => {
     const {redactText} = await createRedactor([], [], ['redacted']);
@@ -301,3 +315,23 @@ it('redacts the text under each of 500 masks in an hour of samples', async () =>
 
   expect(redactedSeconds).toEqual(seconds);
 }, 30000);
+
+it('redacts a covered name with a possessive s', async () => {
+  const {redactText} = await createRedactor(
+    [createRegion({rect: getCellsRect(0, 0, 2)})],
+    [createSample(0, 'Maria Lindqvist')],
+  );
+
+  expect(redactText('Öffne Marias Konto')).toBe('Öffne [redacted] Konto');
+});
+
+it('reads the text samples once while the masks are unchanged', async () => {
+  const {storage} = await createTestContext();
+  storage.masks.saveRecords(PROJECT_ID, [createRegion({})]);
+  const readSamples = jest.spyOn(storage.textSamples, 'readSamples');
+
+  await createProjectRedactor(storage, PROJECT_ID);
+  await createProjectRedactor(storage, PROJECT_ID);
+
+  expect(readSamples).toHaveBeenCalledTimes(1);
+});

@@ -51,25 +51,47 @@ describe('redactSegmentTexts', () => {
       ['Open the order', '[redacted] is mine'],
     ],
     [[], []],
-  ])('redacts %j as %j', (texts, expected) => {
-    expect(redactSegmentTexts(createSegments(...texts))).toEqual(expected);
+  ])('redacts %j as %j', async (texts, expected) => {
+    expect(await redactSegmentTexts(createSegments(...texts))).toEqual(
+      expected,
+    );
   });
 
-  it('leaves no word of a spoken number, wherever segments split it', () => {
+  it('redacts every split value of a long transcript', async () => {
+    const texts = Array(200).fill(['It is 617 555', '0164 now.']).flat();
+
+    const redactedTexts = await redactSegmentTexts(createSegments(...texts));
+
+    expect(redactedTexts.join()).not.toMatch(/\d/);
+  });
+
+  it('searches a long transcript in short pieces', async () => {
+    const findRanges = jest.fn((_text: string) => []);
+
+    await redactSegmentTexts(
+      createSegments(...Array(1000).fill('Tap the button.')),
+      findRanges,
+    );
+
+    const textLengths = findRanges.mock.calls.map(([text]) => text.length);
+    expect(Math.max(...textLengths)).toBeLessThan(2000);
+  });
+
+  it('leaves no word of a spoken number, wherever segments split it', async () => {
     const words = 'six one seven five five five oh one six four'.split(' ');
     const separators = fc.array(fc.constantFrom(' ', '|'), {
       minLength: words.length,
     });
 
-    fc.assert(
-      fc.property(separators, gaps => {
+    await fc.assert(
+      fc.asyncProperty(separators, async gaps => {
         const texts = words
           .map((word, index) => word + gaps[index])
           .join('')
           .split('|');
 
         expect(
-          redactSegmentTexts(createSegments(...texts))
+          (await redactSegmentTexts(createSegments(...texts)))
             .join('')
             .replaceAll('[redacted]', '')
             .trim(),
@@ -83,10 +105,12 @@ describe('redactSegmentTexts', () => {
 describe('getMutedRanges', () => {
   const [segment] = createSegments('Call me, on 617 555 0164 today');
 
-  it('mutes the words of the value', () => {
+  it('mutes the words of the value', async () => {
     const words = createWords('call me on 617 555 0164 today');
 
-    expect(getMutedRanges([{...segment, words}], findSensitiveText)).toEqual([
+    expect(
+      await getMutedRanges([{...segment, words}], findSensitiveText),
+    ).toEqual([
       {startMs: 3000 - WORD_PADDING_MS, endMs: 6000 + WORD_PADDING_MS},
     ]);
   });
@@ -98,23 +122,23 @@ describe('getMutedRanges', () => {
       'have no duration',
       createWords(segment.text).map(word => ({...word, startMs: 0, endMs: 0})),
     ],
-  ])('mutes the whole segment when its words %s', (_name, words) => {
-    expect(getMutedRanges([{...segment, words}], findSensitiveText)).toEqual([
-      {startMs: 0, endMs: 8000},
-    ]);
+  ])('mutes the whole segment when its words %s', async (_name, words) => {
+    expect(
+      await getMutedRanges([{...segment, words}], findSensitiveText),
+    ).toEqual([{startMs: 0, endMs: 8000}]);
   });
 
-  it('mutes the pause inside a value that spans two segments', () => {
+  it('mutes the pause inside a value that spans two segments', async () => {
     const segments = createSegments('Hello', 'It is 617 555', '0164', 'Bye');
 
-    expect(getMutedRanges(segments, findSensitiveText)).toEqual([
+    expect(await getMutedRanges(segments, findSensitiveText)).toEqual([
       {startMs: 10000, endMs: 28000},
     ]);
   });
 
-  it('mutes nothing in ordinary narration', () => {
+  it('mutes nothing in ordinary narration', async () => {
     expect(
-      getMutedRanges(createSegments('Tap step two'), findSensitiveText),
+      await getMutedRanges(createSegments('Tap step two'), findSensitiveText),
     ).toEqual([]);
   });
 });

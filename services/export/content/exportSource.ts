@@ -73,7 +73,7 @@ export async function readExportSource(
   );
   const hasSound = isSoundIncluded && project.hasAudio;
   const mutedRanges =
-    isMaskingEnabled && hasSound ? redactor.getMutedRanges(segments) : [];
+    isMaskingEnabled && hasSound ? await redactor.getMutedRanges(segments) : [];
   return {
     videoPath: storage.files.resolvePath(project.videoPath),
     frameSize: {width: project.width, height: project.height},

@@ -17,6 +17,7 @@ import {
   getFrameTimeMs,
 } from '../../video/clock';
 import {containsTime} from '../../video/timeRanges';
+import {listTrimmedSentences, removeSentences} from './trimInstruction';
 import {trimTranscript, type TranscriptLine} from './trimTranscript';
 
 export type GuideStep = {
@@ -56,6 +57,7 @@ function getFrameTimeInRange(timeMs: number, range: TimeRange): number {
 
 function createGuideStep(
   step: Step,
+  redactedInstruction: string,
   number: number,
   range: TimeRange,
   redactor: ProjectRedactor,
@@ -66,11 +68,46 @@ function createGuideStep(
   return {
     number,
     title: redactor.redactText(step.title).replace(/\s+/g, ' '),
-    instruction: redactor.redactText(step.instruction).trim(),
+    instruction: redactedInstruction.trim(),
     atMs: step.atMs - range.startMs,
     sourceFrameMs: getFrameTimeInRange(frameMs, range),
     highlightRect: hasHighlight(step) ? step.focusRect : undefined,
   };
+}
+
+async function buildGuideSteps(
+  job: ProjectJob,
+  redactor: ProjectRedactor,
+): Promise<GuideStep[]> {
+  const {storage, project, yieldIfDue} = job;
+  const range = getExportRange(project);
+  const steps = storage.steps.listRecords(project.id);
+  // Like transcript segments, two narrated steps can each hold a part of one value.
+  const instructions = await redactor.redactSegmentTexts(
+    steps.map(step => ({text: step.instruction})),
+  );
+  // The steps nearest to the trim quote narration from beyond it.
+  const trimmedSentences = await listTrimmedSentences(job, redactor);
+  const guideSteps: GuideStep[] = [];
+  for (const [index, step] of steps.entries()) {
+    if (containsTime(range, step.atMs)) {
+      const instruction = removeSentences(
+        instructions[index],
+        trimmedSentences,
+      );
+      guideSteps.push(
+        createGuideStep(
+          step,
+          instruction,
+          guideSteps.length + 1,
+          range,
+          redactor,
+        ),
+      );
+    }
+    await yieldIfDue();
+  }
+  return guideSteps;
 }
 
 function createOverviewStep(
@@ -92,19 +129,13 @@ function createOverviewStep(
 
 /** Redacts the current text; the stored redacted copies can predate a mask or a custom term. */
 export async function buildGuideContent(
-  {storage, project, yieldIfDue}: ProjectJob,
+  job: ProjectJob,
   redactor: ProjectRedactor,
 ): Promise<GuideContent> {
+  const {storage, project} = job;
   const range = getExportRange(project);
-  const steps: GuideStep[] = [];
-  for (const step of listStepsInRange(
-    storage.steps.listRecords(project.id),
-    range,
-  )) {
-    steps.push(createGuideStep(step, steps.length + 1, range, redactor));
-    await yieldIfDue();
-  }
   const segments = storage.transcriptSegments.listRecords(project.id);
+  const steps = await buildGuideSteps(job, redactor);
   return {
     title: redactor.redactText(project.title).replace(/\s+/g, ' '),
     language: project.language,
@@ -116,7 +147,7 @@ export async function buildGuideContent(
     // Redaction precedes the trim, which could cut a value into parts that match no pattern.
     transcript: trimTranscript(
       segments,
-      redactor.redactSegmentTexts(segments),
+      await redactor.redactSegmentTexts(segments),
       range,
     ),
     problemReport:

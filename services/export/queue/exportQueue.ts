@@ -110,7 +110,7 @@ export function createExportQueue(
     if (!job.signal.aborted) {
       const isDone = endedRecords.every(({status}) => status === 'done');
       await notifications.notifyCompletion(
-        projectId,
+        job,
         isDone ? 'exportDone' : 'exportFailed',
       );
     }

@@ -1,4 +1,4 @@
-import {chunk, sumBy} from 'es-toolkit';
+import {chunk, memoize, sumBy} from 'es-toolkit';
 import type {
   Mask,
   RecognizedLine,
@@ -87,7 +87,7 @@ export async function findCoveredText(
   samples: TextSample[],
   yieldIfDue?: () => Promise<void>,
 ): Promise<CoveredText> {
-  const regionsByMask = new Map(masks.map(mask => [mask, listRegions(mask)]));
+  const listRegionsOnce = memoize(listRegions);
   const userPhrases = new Set<string>();
   const userCoveredLines = new Set<string>();
   const readableLines = new Set<string>();
@@ -140,7 +140,7 @@ export async function findCoveredText(
     };
     const batchRegions = masks
       .filter(mask => areRangesOverlapping(mask, batchRange))
-      .flatMap(mask => regionsByMask.get(mask) ?? [])
+      .flatMap(mask => listRegionsOnce(mask))
       .filter(region => areRangesOverlapping(region, batchRange));
     for (const sample of batch) {
       const sampleRegions = batchRegions.filter(

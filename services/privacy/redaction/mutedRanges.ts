@@ -32,12 +32,14 @@ function getSpokenRange(segment: SpokenSegment, range: TextRange): TimeRange {
 }
 
 /** Returns the sorted, disjoint times at which values are spoken, with the pauses inside a value. */
-export function getMutedRanges(
+export async function getMutedRanges(
   segments: SpokenSegment[],
   findRanges: FindRanges,
-): TimeRange[] {
+  yieldIfDue?: () => Promise<void>,
+): Promise<TimeRange[]> {
+  const values = await findSegmentValues(segments, findRanges, yieldIfDue);
   return mergeRanges(
-    findSegmentValues(segments, findRanges).map(parts => {
+    values.map(parts => {
       const ranges = parts.map(part =>
         getSpokenRange(segments[part.segmentIndex], part),
       );

@@ -1,8 +1,10 @@
-import type {SpokenSegment, TimeRange} from '../../../models';
+import {escapeRegExp} from 'es-toolkit';
+import type {Mask, SpokenSegment, TimeRange} from '../../../models';
 import type {Storage} from '../../storage';
 import {findSensitiveText, getComparisonKey} from '../detection';
 import {splitKeyedWords} from '../detection/comparisonKey';
 import {findTermInWords} from '../detection/findTermMatches';
+import {isAccidentalMatch} from '../detection/functionWords';
 import {
   eraseRanges,
   findSpans,
@@ -10,22 +12,42 @@ import {
   type TextSpan,
 } from '../detection/textRanges';
 import {findCoveredText} from './coveredText';
-import {listHiddenValues} from './hiddenValues';
+import {listHiddenValues, type HiddenValues} from './hiddenValues';
 import {getMutedRanges} from './mutedRanges';
-import {redactSegmentTexts} from './redactSegments';
-import {redactRanges, type FindRanges} from './redactText';
+import {redactSegmentTexts, type TextSegment} from './redactSegments';
+import {REDACTION_MARKER, redactRanges, type FindRanges} from './redactText';
 import {createValueIndex, findIndexedValues, hasValue} from './valueIndex';
 
 /** Steps put screen text in the quotation marks of their language. */
 const QUOTED_LABEL = /“[^“”]*”|„[^„“]*“|«[^«»]*»|‘[^‘’]*’|"[^"]*"/g;
-const EXISTING_MARKER = /\[redacted\]/g;
+const EXISTING_MARKER = new RegExp(escapeRegExp(REDACTION_MARKER), 'g');
 
 /** Redacts patterns, custom terms, the values of accepted masks, and the screen text under them. */
 export type ProjectRedactor = {
   redactText(text: string): string;
-  redactSegmentTexts(segments: SpokenSegment[]): string[];
-  getMutedRanges(segments: SpokenSegment[]): TimeRange[];
+  redactSegmentTexts(segments: TextSegment[]): Promise<string[]>;
+  getMutedRanges(segments: SpokenSegment[]): Promise<TimeRange[]>;
 };
+
+// A mask list is immutable, and every scan that writes text samples replaces it.
+const hiddenValuesByMaskList = new WeakMap<Mask[], HiddenValues>();
+
+async function readHiddenValues(
+  storage: Storage,
+  projectId: string,
+  masks: Mask[],
+  yieldIfDue?: () => Promise<void>,
+): Promise<HiddenValues> {
+  const acceptedMasks = masks.filter(mask => mask.state === 'accepted');
+  const samples =
+    acceptedMasks.length > 0
+      ? await storage.textSamples.readSamples(projectId)
+      : [];
+  return listHiddenValues(
+    acceptedMasks,
+    await findCoveredText(acceptedMasks, samples, yieldIfDue),
+  );
+}
 
 /** Takes a snapshot of the project's terms and masks. A job passes its `yieldIfDue`. */
 export async function createProjectRedactor(
@@ -35,15 +57,12 @@ export async function createProjectRedactor(
 ): Promise<ProjectRedactor> {
   const {customTerms} = storage.projects.getProject(projectId);
   const masks = storage.masks.listRecords(projectId);
-  const acceptedMasks = masks.filter(mask => mask.state === 'accepted');
-  const samples =
-    acceptedMasks.length > 0
-      ? await storage.textSamples.readSamples(projectId)
-      : [];
-  const {values, shortValues, typedPrefixes} = listHiddenValues(
-    acceptedMasks,
-    await findCoveredText(acceptedMasks, samples, yieldIfDue),
-  );
+  const hiddenValues =
+    hiddenValuesByMaskList.get(masks) ??
+    (await readHiddenValues(storage, projectId, masks, yieldIfDue));
+  hiddenValuesByMaskList.set(masks, hiddenValues);
+  const {values, shortValues, typedPrefixes} = hiddenValues;
+
   const termKeys = customTerms.map(getComparisonKey).filter(Boolean);
   const valueIndex = createValueIndex([...values, ...customTerms]);
   const shortValueIndex = createValueIndex(shortValues);
@@ -88,12 +107,16 @@ export async function createProjectRedactor(
         range => range.isTruncated,
       ),
       ...findSpans(text, QUOTED_LABEL).flatMap(findInLabel),
-    ];
+    ].filter(
+      ({start, end}) => !isAccidentalMatch(text.slice(start, end), customTerms),
+    );
   };
 
   return {
     redactText: text => redactRanges(text, findRanges(text)),
-    redactSegmentTexts: segments => redactSegmentTexts(segments, findRanges),
-    getMutedRanges: segments => getMutedRanges(segments, findRanges),
+    redactSegmentTexts: segments =>
+      redactSegmentTexts(segments, findRanges, yieldIfDue),
+    getMutedRanges: segments =>
+      getMutedRanges(segments, findRanges, yieldIfDue),
   };
 }

@@ -14,6 +14,8 @@ export type ValueIndex = string[];
 /** Separates the start of a value from letters that start many words. */
 const MIN_TRUNCATED_KEY_LENGTH = 3;
 
+/** Separates a name from an initial, which an s would turn into "is" or "as". */
+const MIN_POSSESSIVE_KEY_LENGTH = 3;
 const LENGTH_LIMITS = [
   MAX_STEP_TITLE_LENGTH,
   MAX_PROJECT_TITLE_LENGTH,
@@ -42,6 +44,15 @@ function findKeyWithPrefix(
 export function hasValue(index: ValueIndex, text: string): boolean {
   const key = getComparisonKey(text);
   return findKeyWithPrefix(index, key) === key;
+}
+
+/** German and Dutch add the s without an apostrophe: Marias Konto. */
+function isPossessiveOfValue(index: ValueIndex, key: string): boolean {
+  return (
+    key.length > MIN_POSSESSIVE_KEY_LENGTH &&
+    key.endsWith('s') &&
+    hasValue(index, key.slice(0, -1))
+  );
 }
 
 /** Returns true when an ellipsis or a length limit ends the text at `offset`. */
@@ -74,6 +85,9 @@ export function findIndexedValues(
       prefix += wordKey;
       const key = findKeyWithPrefix(index, prefix);
       if (key === undefined) {
+        if (isPossessiveOfValue(index, prefix)) {
+          ranges.push({start, end, isTruncated: false});
+        }
         break;
       }
       const isTruncated = key !== prefix;
