@@ -25,11 +25,13 @@ it('describes a broadcast by its duration and narration', async () => {
 });
 
 it('imports several broadcasts at once', async () => {
-  await renderWithBroadcasts(2);
+  const {waitUntilIdle} = await renderWithBroadcasts(2);
 
   await pressButton('Import all');
+  await screen.findByText('2 projects');
+  await waitUntilIdle();
 
-  await waitFor(() => expect(screen.getAllByText('Ready')).toHaveLength(2));
+  expect(screen.getAllByText('Ready')).toHaveLength(2);
 });
 
 it('imports one of several broadcasts', async () => {

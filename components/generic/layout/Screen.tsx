@@ -15,6 +15,8 @@ type ScreenProps = {
   headerRight?: ReactNode;
   /** An `ActionBar`. */
   footer?: ReactNode;
+  /** The height of controls at the bottom of `children` that the snackbar must not cover. */
+  snackbarClearance?: number;
   children: ReactNode;
 };
 
@@ -24,6 +26,7 @@ export function Screen({
   headerLeft,
   headerRight,
   footer,
+  snackbarClearance = 0,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -34,9 +37,9 @@ export function Screen({
 
   useEffect(() => {
     if (isFocused && measuredBottom > 0) {
-      setContentBottom(measuredBottom);
+      setContentBottom(measuredBottom - snackbarClearance);
     }
-  }, [isFocused, measuredBottom]);
+  }, [isFocused, measuredBottom, snackbarClearance]);
 
   // An edge-to-edge Android window is not resized for the keyboard, so both platforms need
   // padding. The negative offset lets the keyboard cover the bottom inset.

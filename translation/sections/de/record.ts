@@ -21,7 +21,7 @@ export default {
   },
   narrationHeading: 'Sprachkommentar',
   microphoneNarration: 'Mit Mikrofon kommentieren',
-  transcriptionLanguage: 'Transkriptsprache',
+  transcriptionLanguage: 'Sprache des Transkripts',
   recordOtherApp: 'Andere App aufnehmen',
   recordInApp: 'In der App aufnehmen',
   stop: 'Stopp',

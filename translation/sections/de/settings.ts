@@ -1,6 +1,6 @@
 export default {
   defaultsHeading: 'Standardwerte',
-  language: 'Anleitungssprache',
+  language: 'Sprache der Anleitung',
   videoShape: 'Videoformat',
   videoFormats: {
     mp4Landscape: 'Quer',
