@@ -1,10 +1,29 @@
 import {z} from 'zod';
-import {rectSchema} from './geometry';
-import {timeRangeSchema} from './timeRange';
+import {rectSchema, type Rect} from './geometry';
+import {timeRangeSchema, type TimeRange} from './timeRange';
 
-const timedRectSchema = timeRangeSchema.extend({rect: rectSchema});
+export type TimedRect = TimeRange & {rect: Rect};
 
-export type TimedRect = z.infer<typeof timedRectSchema>;
+function isTimedRect(value: unknown): boolean {
+  const {startMs, endMs, rect}: TimedRect = Object(value);
+  const {x, y, w, h}: Rect = Object(rect);
+  return (
+    Number.isInteger(startMs) &&
+    startMs >= 0 &&
+    Number.isInteger(endMs) &&
+    endMs >= 0 &&
+    Number.isFinite(x) &&
+    Number.isFinite(y) &&
+    Number.isFinite(w) &&
+    Number.isFinite(h)
+  );
+}
+
+// A project has many thousands of entries, and an object schema would copy each on every save.
+const trackSchema = z.custom<TimedRect[]>(
+  value => Array.isArray(value) && value.every(isTimedRect),
+  'each entry must have non-negative integer startMs and endMs, and a finite rect',
+);
 
 export const maskSchema = timeRangeSchema.extend({
   id: z.string(),
@@ -24,9 +43,9 @@ export const maskSchema = timeRangeSchema.extend({
   /** A time at which the covered content is fully visible. */
   referenceMs: z.int(),
   /** Positions over time, sorted by `startMs`. Entries overlap in time for a wrapped value. */
-  track: z.array(timedRectSchema),
+  track: trackSchema,
   /** The keyboard while the value is typed. Moving or resizing the mask leaves it unchanged. */
-  keyboardTrack: z.array(timedRectSchema),
+  keyboardTrack: trackSchema,
   state: z.enum(['suggested', 'accepted', 'rejected']),
   style: z.enum(['blur', 'solid']),
   /** True once the user has changed the position or the time range. */

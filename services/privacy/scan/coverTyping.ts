@@ -8,8 +8,8 @@ import {TIME_PADDING_MS} from '../tracking/trace';
 /** The shared area that separates a value in a field from one on the neighbouring line. */
 const MIN_FIELD_OVERLAP_RATIO = 0.4;
 
-/** Of `mask.rect`. Separates a matched position from a swept area that crosses the field. */
-const MAX_MATCHED_AREA_RATIO = 2;
+/** Separates a value in the field from one that crosses it in a transition. */
+const MIN_RESTING_MS = 80;
 /** How long a key's highlight can show before or after its character. */
 const KEY_HIGHLIGHT_MS = 150;
 
@@ -45,7 +45,7 @@ async function coverTyping(
     const firstEntry = mask.track.find(
       entry =>
         areRangesOverlapping(entry, range) &&
-        getArea(entry.rect) < MAX_MATCHED_AREA_RATIO * getArea(mask.rect) &&
+        entry.endMs - entry.startMs >= MIN_RESTING_MS &&
         isInField(entry.rect, typedRect),
     );
     if (firstEntry) {

@@ -6,7 +6,7 @@ import {
   type Rect,
   type RotationDegrees,
 } from '../../../models';
-import {CELL_SIZE_PX, toFrameRect, type CellGrid} from '../../frames/cellGrid';
+import {toFrameRect, type CellGrid} from '../../frames/cellGrid';
 import {computeDifference} from '../../frames/frameDifference';
 import type {Frame} from '../../interfaces';
 import {throwIfAborted} from '../../jobs/cancellation';
@@ -18,7 +18,6 @@ import {
   getArea,
   getCenter,
   intersectRects,
-  toPixelRect,
 } from '../../video/rects';
 import {getRotationAt, rotateRect} from '../../video/rotation';
 import type {SampleRequest} from './sampleScheduler';
@@ -86,26 +85,6 @@ function findNewTextBand(
       : {left: 0, right: columnCount - 1, top: start, bottom: end},
     grid,
   );
-}
-
-/** Outside the band no text is new, so a line is either unchanged or erased. */
-function isLineErased(
-  {rect}: RecognizedLine,
-  {frame, hasStroke}: TextCells,
-): boolean {
-  const {x, y, w, h} = toPixelRect(rect, frame);
-  const rowOffset =
-    Math.floor((y + h / 2) / CELL_SIZE_PX) *
-    Math.ceil(frame.width / CELL_SIZE_PX);
-  let strokeSurplus = 0;
-  for (
-    let column = Math.floor(x / CELL_SIZE_PX);
-    column * CELL_SIZE_PX < x + w;
-    column++
-  ) {
-    strokeSurplus += hasStroke(rowOffset + column) ? 1 : -1;
-  }
-  return strokeSurplus < 0;
 }
 
 /** Prefers `newLines` inside `band`. In its margin they may be cut, and only fill gaps. */
@@ -202,9 +181,10 @@ export function createSampleReader(job: ProjectJob): SampleReader {
       const atMs = snapToFrame(lastShownMs);
       const rotationDegrees = getRotationAt(project.orientationChanges, atMs);
       const closest = await findClosestReading(textCells, rotationDegrees);
+      // Outside the band no text is new, so a line is either unchanged or erased.
       const readOldLines = async (): Promise<RecognizedLine[]> =>
-        ((await closest?.reading.lines) ?? []).filter(
-          line => !isLineErased(line, textCells),
+        ((await closest?.reading.lines) ?? []).filter(({rect}) =>
+          textCells.hasLine(rect),
         );
       if (closest && !closest.band) {
         return {lines: readOldLines()};

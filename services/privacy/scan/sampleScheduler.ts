@@ -13,10 +13,12 @@ const MIN_STABLE_MS = 190;
 const MIN_PAUSE_MS = 450;
 /** The base rate, for content that never comes to rest. */
 const MAX_SAMPLE_INTERVAL_MS = 1000;
+/** Separates a few cuts in a row from the frames of an animation. */
+const MAX_FLASH_COUNT = 2;
 /** Along a line. Separates new text from a typed character, a switch or a spinner. */
 const MIN_REDRAWN_CELL_COUNT = 6;
 /** Separate the pop-ups of neighbouring keys, which are narrow and tall, from a line of text. */
-const MAX_KEY_CHANGE_PX = 56;
+const MAX_KEY_CHANGE_PX = {length: 56, thickness: 100};
 const MIN_TEXT_ASPECT_RATIO = 1.5;
 
 export type SampleRequest = {
@@ -43,7 +45,8 @@ function canChangeText(
     const {w, h} = toPixelRect(rect, grid);
     const [lengthPx, thicknessPx] = isSideways ? [h, w] : [w, h];
     return (
-      lengthPx > MAX_KEY_CHANGE_PX ||
+      lengthPx > MAX_KEY_CHANGE_PX.length ||
+      thicknessPx > MAX_KEY_CHANGE_PX.thickness ||
       lengthPx >= MIN_TEXT_ASPECT_RATIO * thicknessPx
     );
   });
@@ -76,6 +79,8 @@ export function createSampleScheduler({
   /** The last change of a whole run of text, as opposed to a key, a caret or a spinner. */
   let textChangedAtMs = 0;
   let isOnlyScrolled = false;
+  /** The screens since the last sample that were replaced before they became stable. */
+  let briefScreens: Screen[] = [];
 
   function createRequests(screens: Screen[]): SampleRequest[] {
     return screens.flatMap(screen => {
@@ -93,6 +98,7 @@ export function createSampleScheduler({
         },
       };
       isOnlyScrolled = true;
+      briefScreens = [];
       return lastRequest;
     });
   }
@@ -101,6 +107,11 @@ export function createSampleScheduler({
     return (
       lastRequest !== undefined && lastRequest.lastShownMs >= textChangedAtMs
     );
+  }
+
+  /** A screen between two cuts can hold text of its own, unlike a frame of an animation. */
+  function listFlashedScreens(): Screen[] {
+    return briefScreens.length > MAX_FLASH_COUNT ? [] : briefScreens;
   }
 
   function endLastRange(endMs: number): void {
@@ -170,9 +181,14 @@ export function createSampleScheduler({
         scrollMeter.reset();
       }
       const scrolledScreens = isTextChange
-        ? scrollMeter.addChange(change, screen)
+        ? scrollMeter.addChange(change, screen, isSideways)
         : [];
-      const requests = createRequests(isDue ? [screen] : scrolledScreens);
+      const requests = createRequests(
+        isDue ? [...listFlashedScreens(), screen] : scrolledScreens,
+      );
+      if (isTextChange && !isDue && briefScreens.length <= MAX_FLASH_COUNT) {
+        briefScreens.push(screen);
+      }
       if (isTextChange) {
         endLastRange(atMs);
         textChangedAtMs = atMs;
@@ -183,7 +199,12 @@ export function createSampleScheduler({
     },
     finish: () =>
       createRequests(
-        current ? [{textCells: current, lastShownMs: durationMs - 1}] : [],
+        current
+          ? [
+              ...listFlashedScreens(),
+              {textCells: current, lastShownMs: durationMs - 1},
+            ]
+          : [],
       ),
   };
 }

@@ -4,11 +4,16 @@ import {toPixelRect, unionRects} from '../../video/rects';
 
 /** Separates a scroll from a transition that also moves some content. */
 const MIN_SCROLL_SUPPORT = 0.4;
+/** Per step. At this speed so much content enters and leaves that a scroll has little support. */
+const MIN_FLING_SPEED_PX = 48;
+const MIN_FLING_SUPPORT = 0.3;
+/** Separates the true shift of a list from one that is off by whole rows. */
+const MIN_CERTAIN_SUPPORT = 0.6;
 /** Separates a scrolling view from a ripple or a touch indicator that resembles a motion. */
 const MIN_VIEWPORT_PX = 48;
 /** Fractions of the viewport between two samples, so that each value is whole in one of them. */
-const VERTICAL_INTERVAL = 0.8;
-const HORIZONTAL_INTERVAL = 0.4;
+const INTERVAL_ACROSS_LINES = 0.8;
+const INTERVAL_ALONG_LINES = 0.4;
 /** In viewports. Separates a carousel from a push, after which all new content is still visible. */
 const MAX_PUSH_DISTANCE = 1.15;
 /** Separates a resting finger from a scroll that reveals a line. */
@@ -17,7 +22,7 @@ const MIN_REVEAL_DISTANCE_PX = 6;
 /** Measures the scrolling since the last sample. */
 export type ScrollMeter<Screen> = {
   /** Adds the `change` that replaces `screen`, and returns the screens whose text would go unread. */
-  addChange(change: FrameChange, screen: Screen): Screen[];
+  addChange(change: FrameChange, screen: Screen, isSideways: boolean): Screen[];
   hasRevealedContent(): boolean;
   reset(): void;
 };
@@ -32,12 +37,31 @@ export function createScrollMeter<Screen>(): ScrollMeter<Screen> {
   let distancePx = 0;
   let checkpointPx = 0;
   let checkpoints: Screen[] = [];
+  let flingMotion: Motion | undefined;
 
   function reset(): void {
     viewportPx = 0;
     distancePx = 0;
     checkpointPx = 0;
     checkpoints = [];
+    flingMotion = undefined;
+  }
+
+  /** In a fast fling, similar rows match better than the true shift, so its last speed is kept. */
+  function estimateMotion(
+    change: FrameChange,
+    isSideways: boolean,
+  ): Motion | undefined {
+    const isFling = ({dx, dy, support}: Motion): boolean =>
+      Math.abs(isSideways ? dx : dy) >= MIN_FLING_SPEED_PX &&
+      support >= MIN_FLING_SUPPORT;
+    const mainMotion = change.motions.at(0);
+    if (mainMotion && isFling(mainMotion)) {
+      flingMotion = mainMotion;
+    } else if (mainMotion && mainMotion.support >= MIN_CERTAIN_SUPPORT) {
+      flingMotion = undefined;
+    }
+    return flingMotion ?? getScrollMotion(change);
   }
 
   const hasRevealedContent = (): boolean =>
@@ -46,8 +70,8 @@ export function createScrollMeter<Screen>(): ScrollMeter<Screen> {
   return {
     reset,
     hasRevealedContent,
-    addChange(change, screen) {
-      const motion = getScrollMotion(change);
+    addChange(change, screen, isSideways) {
+      const motion = estimateMotion(change, isSideways);
       if (!motion) {
         return [];
       }
@@ -65,8 +89,10 @@ export function createScrollMeter<Screen>(): ScrollMeter<Screen> {
         change.grid,
       );
       viewportPx = Math.max(viewportPx, MIN_VIEWPORT_PX, isVertical ? h : w);
+      const isAcrossLines = isVertical !== isSideways;
       const intervalPx =
-        viewportPx * (isVertical ? VERTICAL_INTERVAL : HORIZONTAL_INTERVAL);
+        viewportPx *
+        (isAcrossLines ? INTERVAL_ACROSS_LINES : INTERVAL_ALONG_LINES);
       if (
         Math.abs(distancePx + shiftPx - checkpointPx) > intervalPx &&
         hasRevealedContent()
@@ -78,7 +104,8 @@ export function createScrollMeter<Screen>(): ScrollMeter<Screen> {
       if (isReversal) {
         return [screen];
       }
-      return isVertical || Math.abs(distancePx) > MAX_PUSH_DISTANCE * viewportPx
+      return isAcrossLines ||
+        Math.abs(distancePx) > MAX_PUSH_DISTANCE * viewportPx
         ? checkpoints.splice(0)
         : [];
     },

@@ -1,5 +1,8 @@
+import {range} from 'es-toolkit';
+import type {Rect} from '../../../models';
 import {CELL_SIZE_PX, REDRAWN_CELL, type CellGrid} from '../../frames/cellGrid';
 import type {Frame} from '../../interfaces';
+import {toPixelRect} from '../../video/rects';
 
 /** The luma step along a line that separates a glyph's stroke from noise and gradients. */
 const MIN_STROKE_CONTRAST = 5;
@@ -16,7 +19,8 @@ const STROKED = 2;
 /** Tells which cells of one frame can hold text. Cells are indexed as in `CellGrid`. */
 export type TextCells = {
   frame: Frame;
-  hasStroke(cellIndex: number): boolean;
+  /** Returns true when most cells along the middle of the normalized `rect` have a stroke. */
+  hasLine(rect: Rect): boolean;
   /** Returns true when the cell has a stroke that `otherFrame` lacks. */
   hasNewStroke(cellIndex: number, otherFrame: Frame): boolean;
   /** Returns true when the cell is in a run of `minCellCount` stroked cells that satisfy `isIncluded`. */
@@ -80,9 +84,26 @@ export function createTextCells(frame: Frame, isSideways: boolean): TextCells {
     return states[cellIndex] === STROKED;
   }
 
+  function hasLine(rect: Rect): boolean {
+    const {x, y, w, h} = toPixelRect(rect, frame);
+    const points = isSideways
+      ? range(y, y + h, CELL_SIZE_PX).map(pointY => ({x: x + w / 2, y: pointY}))
+      : range(x, x + w, CELL_SIZE_PX).map(pointX => ({
+          x: pointX,
+          y: y + h / 2,
+        }));
+    const strokedPoints = points.filter(point =>
+      hasStroke(
+        Math.floor(point.y / CELL_SIZE_PX) * columnCount +
+          Math.floor(point.x / CELL_SIZE_PX),
+      ),
+    );
+    return 2 * strokedPoints.length >= points.length;
+  }
+
   return {
     frame,
-    hasStroke,
+    hasLine,
     hasNewStroke: (cellIndex, otherFrame) =>
       hasStroke(cellIndex) && findStroke(cellIndex, otherFrame.luma),
     isInRun(cellIndex, minCellCount, isIncluded) {

@@ -1,26 +1,18 @@
 import type {Rect, RotationDegrees} from '../../../models';
 import type {Frame} from '../../interfaces';
-import {toPixelRect} from '../../video/rects';
+import {expandRect, toPixelRect} from '../../video/rects';
 import {invertRotation, rotateRect} from '../../video/rotation';
+import {isPlainBox} from '../tracking/isPlainBox';
 import type {BlockWord} from './textBlocks';
 
 /** OCR skips a line this short, or the detector takes it for a word. */
 const MAX_TAIL_LENGTH = 5;
 /** The top and the height of the next line, in heights of the token's box. */
 const NEXT_LINE = {offset: 1.2, height: 1.3};
-/** The luma range that separates glyphs from a plain background. */
-const MIN_GLYPH_CONTRAST = 12;
 
+/** Ignores the outer pixels, which can touch the line above. */
 function isPlain(frame: Frame, rect: Rect): boolean {
-  const {x, y, w, h} = toPixelRect(rect, frame);
-  const values: number[] = [];
-  // The outer rows can touch the line above or the edge of a bubble.
-  for (let row = y + 1; row < y + h - 1; row++) {
-    values.push(
-      ...frame.luma.subarray(row * frame.width + x, row * frame.width + x + w),
-    );
-  }
-  return Math.max(...values) - Math.min(...values) < MIN_GLYPH_CONTRAST;
+  return isPlainBox(frame, expandRect(toPixelRect(rect, frame), -1, -1));
 }
 
 /** Returns the rect of the last few characters of a token, when they wrapped below `rowWords`. */

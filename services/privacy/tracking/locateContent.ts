@@ -1,10 +1,13 @@
-import {maxBy, sortBy, uniqBy} from 'es-toolkit';
+import {maxBy, sortBy, sumBy, uniqBy} from 'es-toolkit';
 import type {Point} from '../../../models';
 import type {Frame} from '../../interfaces';
 import type {ProjectJob} from '../../jobs/projectJob';
+import {getArea, intersectRects} from '../../video/rects';
 import {compareTemplate, type Match} from './compareTemplate';
+import {isPlainBox} from './isPlainBox';
 import {EXACT_SCORE, refineMatch, searchAxis} from './searchTemplate';
 import {
+  getPlacedBox,
   shiftPlacement,
   zoomPlacement,
   type Placement,
@@ -31,6 +34,8 @@ const MAX_WEAK_OFFSET_PX = 0.5;
 const MIN_SPEED = 0.75;
 /** Separates the shift that a zoom about the frame's centre causes from a slide. */
 const MAX_SHIFT_PER_ZOOM_LEVEL_PX = 3;
+/** Separates a character, with a space and a caret, from a change of the whole value. */
+const MAX_CHARACTER_CHANGE_PX = 16;
 const REFINED_CANDIDATE_COUNT = 2;
 /** Dialogs and fade-through transitions zoom by up to this many levels between two frames. */
 const ZOOM_LEVEL_COUNTS = [-4, -3, -2, -1, 1, 2, 3, 4];
@@ -194,6 +199,18 @@ function findBestPartMatch(
   );
 }
 
+/** Returns true when all but a character of the content is unchanged, as while it is typed or deleted. */
+function isCharacterEdit(
+  {template, placement}: ContentState,
+  {changedRects}: Transition,
+): boolean {
+  const box = getPlacedBox(template, placement);
+  const touchingRects = changedRects.filter(
+    rect => getArea(intersectRects(rect, box)) > 0,
+  );
+  return sumBy(touchingRects, rect => rect.w) <= MAX_CHARACTER_CHANGE_PX;
+}
+
 /**
  * Returns where any part of the content is in `transition.to`. The frame's motion candidates
  * are tried first, and the costly search only when they fail. Content that `isLost` is not
@@ -228,6 +245,14 @@ export async function locateContent(
   }
   if (isLost) {
     return undefined;
+  }
+  if (isCharacterEdit(state, transition)) {
+    return isPlainBox(
+      transition.to,
+      getPlacedBox(state.template, state.placement),
+    )
+      ? undefined
+      : {placement: state.placement, isCertain: true};
   }
   await job.yieldIfDue();
   const searchedMatch = await findBestMatch(
