@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {PAGE_PADDING, radii} from '../../stylesheets';
 import {Screen, useIsShortWindow} from '../generic';
-import {ModeFooter} from './ModeFooter';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {playerColors} from './playerColors';
 import {usePanelLayout} from './usePanelLayout';
 
@@ -34,10 +34,10 @@ export function PlayerScreen({
 }: PlayerScreenProps): ReactElement {
   const {isBesidePlayer: isBeside, width} = usePanelLayout();
   const margin = useIsShortWindow() ? 4 : PAGE_PADDING;
-  const modeFooter = <ModeFooter mode={mode}>{footer}</ModeFooter>;
+  const guardedFooter = <DoubleTapGuard mode={mode}>{footer}</DoubleTapGuard>;
 
   return (
-    <Screen {...screenProps} footer={!isBeside && footer && modeFooter}>
+    <Screen {...screenProps} footer={!isBeside && footer && guardedFooter}>
       {banner}
       <View style={[styles.split, isBeside && styles.row]}>
         <View
@@ -61,7 +61,7 @@ export function PlayerScreen({
           {children}
           {isBeside && (
             <SafeAreaInsetsContext value={NO_INSETS}>
-              {modeFooter}
+              {guardedFooter}
             </SafeAreaInsetsContext>
           )}
         </View>

@@ -1,3 +1,4 @@
+export * from './DoubleTapGuard';
 export * from './EditableRect';
 export * from './FrameControls';
 export * from './PlaybackBar';

@@ -17,6 +17,7 @@ import {
   useServices,
 } from '../generic';
 import {
+  DoubleTapGuard,
   PlayerScreen,
   useIsVideoMissing,
   usePanelLayout,
@@ -67,6 +68,7 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
     ? LARGE_TEXT_PLAYER_HEIGHT_RATIO
     : PLAYER_HEIGHT_RATIO;
   const areOptionsOpen = selection.optionsMask !== undefined;
+  const areOptionsInline = areOptionsOpen && isBesidePlayer;
   const warning = <NoticeStrip message={t('common.detectionWarning')} />;
 
   const [addRegion] = useAction((rect: Rect) => {
@@ -137,7 +139,7 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
         ) : (
           <View
             aria-hidden={areOptionsOpen}
-            style={areOptionsOpen && isBesidePlayer && styles.hidden}>
+            style={areOptionsInline && styles.hidden}>
             <ReviewBar
               canAddRegion={!isVideoMissing}
               onAddRegion={startDrawing}
@@ -152,7 +154,9 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
           message={t('privacyReview.drawing.instruction')}
         />
       )}
-      <View style={isDrawing ? styles.hidden : styles.panel}>
+      <DoubleTapGuard
+        mode={areOptionsInline ? 'options' : 'list'}
+        style={isDrawing ? styles.hidden : styles.panel}>
         <View aria-hidden={areOptionsOpen} style={styles.panel}>
           <MaskList
             projectId={project.id}
@@ -169,7 +173,7 @@ export function PrivacyReview({project}: {project: Project}): ReactElement {
           selection={selection}
           actions={actions}
         />
-      </View>
+      </DoubleTapGuard>
       <TermsSheet
         project={project}
         isOpen={areTermsOpen}

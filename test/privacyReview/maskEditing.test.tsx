@@ -53,6 +53,19 @@ it.each([
   expect(listMasks()[0].style).toBe('solid');
 });
 
+it('draws each line of a selected, wrapped value', async () => {
+  const track = [0.2, 0.24].map(y => ({
+    startMs: 3000,
+    endMs: 6000,
+    rect: {...MASK.rect, y},
+  }));
+  await renderReview({masks: [{...MASK, track}]});
+
+  await pressButton(/E-mail/);
+
+  expect(screen.getAllByTestId('mask-suggested')).toHaveLength(2);
+});
+
 it('applies a style to the other appearances on request', async () => {
   const {listMasks} = await renderReview({masks: [MASK, createMask()]});
   await pressButton(/2 appearances/);

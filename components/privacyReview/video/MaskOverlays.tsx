@@ -95,10 +95,13 @@ export function MaskOverlays({
           color={playerColors.accent}
           accessibilityLabel={t('privacyReview.selectedMask')}
           onChange={rect => onChangeRect(selectedMask, timeMs, rect)}>
-          <MaskShape
-            mask={selectedMask}
-            rects={editableRects.map(rect => mapToRegion(rect, bounds))}
-          />
+          {editableRects.map((rect, index) => (
+            <MaskShape
+              key={index}
+              mask={selectedMask}
+              rect={mapToRegion(rect, bounds)}
+            />
+          ))}
         </EditableRect>
       )}
     </>

@@ -1,13 +1,21 @@
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
-type ModeFooterProps = {mode: string | undefined; children: ReactNode};
+type DoubleTapGuardProps = {
+  mode: string | undefined;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 
 /** Separates the second tap of a double tap from a new press. */
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Is inert just after `mode` changes, so that a double tap cannot press the button that replaces its target. */
-export function ModeFooter({mode, children}: ModeFooterProps): ReactElement {
+export function DoubleTapGuard({
+  mode,
+  style,
+  children,
+}: DoubleTapGuardProps): ReactElement {
   const [settledMode, setSettledMode] = useState(mode);
   const isInert = mode !== settledMode;
   useEffect(() => {
@@ -22,7 +30,7 @@ export function ModeFooter({mode, children}: ModeFooterProps): ReactElement {
     <View
       aria-hidden={isInert}
       collapsable={false}
-      style={isInert && styles.inert}>
+      style={[style, isInert && styles.inert]}>
       {children}
     </View>
   );
