@@ -21,6 +21,9 @@ type PlayerScreenProps = ComponentProps<typeof Screen> & {
 /** `Screen` already keeps its content clear of the safe areas. */
 const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 
+/** A `Timeline` and its `FrameControls`, which are taller than the footer beside them. */
+const PLAYER_CONTROLS_HEIGHT_PT = 100;
+
 /** A screen with a fixed player above or beside its content. Rotation remounts neither. */
 export function PlayerScreen({
   banner,
@@ -37,7 +40,10 @@ export function PlayerScreen({
   const guardedFooter = <DoubleTapGuard mode={mode}>{footer}</DoubleTapGuard>;
 
   return (
-    <Screen {...screenProps} footer={!isBeside && footer && guardedFooter}>
+    <Screen
+      {...screenProps}
+      snackbarClearance={isBeside ? PLAYER_CONTROLS_HEIGHT_PT + margin : 0}
+      footer={!isBeside && footer && guardedFooter}>
       {banner}
       <View style={[styles.split, isBeside && styles.row]}>
         <View
