@@ -1,5 +1,4 @@
 import {readFile} from 'node:fs/promises';
-import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import {uniq} from 'es-toolkit';
 import {z} from 'zod';
@@ -14,15 +13,10 @@ import {
 import {decodeRecord} from '../../services/storage/recordCodec';
 import {listMissingPrograms} from '../desktop/listMissingPrograms';
 import {analyzeRecording} from '../evaluation/analyzeRecording';
-import {runScript} from './runScript';
+import {resolveArgumentPath, runScript} from './runScript';
 
 const USAGE =
   'usage: analyze:recording VIDEO --output-directory DIRECTORY [--transcript FILE] [--title TEXT] [--export FORMAT,…]';
-
-/** npm runs scripts in the project root; arguments are relative to the caller's directory. */
-function resolveArgumentPath(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '.', path);
-}
 
 function parseFormats(list: string): ExportFormat[] {
   const {options} = exportFormatSchema;
