@@ -1,6 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MAX_BAR_FONT_SCALE, MAX_COLUMN_WIDTH} from '../../../stylesheets';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_COLUMN_WIDTH,
+  radii,
+} from '../../../stylesheets';
 import {ActionBar, AppText, Screen, useIsShortWindow} from '../../generic';
 import {playerColors} from '../../player';
 import {CloseButton} from '../CloseButton';
@@ -8,7 +12,7 @@ import {CloseButton} from '../CloseButton';
 type StageScreenProps = {
   title: string;
   hint: string;
-  /** Below the hint. */
+  /** Below the video. */
   controls?: ReactNode;
   /** The footer's `Button`s. */
   buttons: ReactNode;
@@ -25,22 +29,27 @@ export function StageScreen({
   children,
 }: StageScreenProps): ReactElement {
   const isShort = useIsShortWindow();
+  const hintText = (
+    <AppText
+      variant="bodySmall"
+      color="onPlayer"
+      isCentered
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={styles.hint}>
+      {hint}
+    </AppText>
+  );
+
   return (
     <Screen
       title={title}
       headerLeft={<CloseButton />}
       footer={<ActionBar>{buttons}</ActionBar>}>
-      <View style={[styles.player, isShort && styles.row]}>
+      <View style={[styles.player, isShort && styles.shortPlayer]}>
+        {!isShort && hintText}
         {children}
         <View style={isShort ? styles.sideControls : styles.bottomControls}>
-          <AppText
-            variant="bodySmall"
-            color="onPlayer"
-            isCentered
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.hint}>
-            {hint}
-          </AppText>
+          {isShort && hintText}
           {controls}
         </View>
       </View>
@@ -54,7 +63,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     backgroundColor: playerColors.background,
   },
-  row: {flexDirection: 'row'},
+  shortPlayer: {flexDirection: 'row', margin: 4, borderRadius: radii.card},
   sideControls: {flex: 1, justifyContent: 'center'},
   bottomControls: {
     width: '100%',

@@ -75,7 +75,7 @@ export function StepItem({
       onAccessibilityAction={({nativeEvent}) =>
         options.find(({name}) => name === nativeEvent.actionName)?.onPress()
       }
-      isSelected={isSelected}
+      isSelected={isSelected || isLifted}
       // Releasing a dragged item is not a press.
       onPress={isLifted ? noop : () => onPress(step.id)}
       style={styles.card}

@@ -16,9 +16,13 @@ const TITLE_LINE_COUNT = 2;
 /** Centres the title's first line on the number box. */
 const TITLE_OFFSET = 3;
 
+/** Keeps the handle, which is taller than the timestamp, clear of the title. */
+const HANDLE_CLEARANCE = 6;
+
 function getCaptionHeight(fontScale: number): number {
   return (
     TITLE_OFFSET +
+    HANDLE_CLEARANCE +
     (TITLE_LINE_COUNT * typography.label.lineHeight +
       typography.caption.lineHeight) *
       fontScale
@@ -86,5 +90,5 @@ const styles = StyleSheet.create({
   trimmed: {opacity: DISABLED_OPACITY},
   caption: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
   gutter: {alignItems: 'center', gap: 8},
-  text: {flex: 1, paddingTop: TITLE_OFFSET},
+  text: {flex: 1, gap: 4, paddingTop: TITLE_OFFSET},
 });

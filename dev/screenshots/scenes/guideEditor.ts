@@ -112,6 +112,10 @@ async function openHighlightEditor(app: AppPage): Promise<void> {
 async function openViewer(app: AppPage): Promise<void> {
   await openStep(app);
   await app.pressButton(app.t('guideEditor.viewScreenshot', {number: 3}));
+  await app.page
+    .getByRole('img', {name: app.t('guideEditor.screenshot', {number: 3})})
+    .locator('img')
+    .waitFor();
 }
 
 async function openPreview(app: AppPage): Promise<void> {

@@ -103,10 +103,8 @@ export default {
     loadingTitle: 'Preparing the preview',
     loadingMessage:
       'You’ll see the guide as your readers will, with masks applied.',
-    unreviewed_one:
-      '{{count}} suggestion isn’t reviewed, so it isn’t masked yet.',
-    unreviewed_other:
-      '{{count}} suggestions aren’t reviewed, so they aren’t masked yet.',
+    unreviewed_one: '{{count}} suggestion isn’t reviewed or masked yet.',
+    unreviewed_other: '{{count}} suggestions aren’t reviewed or masked yet.',
     emptyTitle: 'Nothing to preview',
     emptyMessage:
       'The exported part of the recording has no steps. Add one, or change the trim.',
