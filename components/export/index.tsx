@@ -67,7 +67,8 @@ function ExportContent({project}: {project: Project}): ReactElement {
   }, [isExporting, scrollToPastExports]);
 
   useExportCompletion(project.id, {
-    onEnd: scrollToPastExports,
+    // The rows have their final height in the next frame.
+    onEnd: () => requestAnimationFrame(scrollToPastExports),
     onSuccess: actions.shareNewExports,
   });
 
