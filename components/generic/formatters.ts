@@ -53,9 +53,12 @@ export function formatSize(sizeBytes: number): string {
   return formatBytes(sizeBytes, i18n.language);
 }
 
-/** Joins the non-empty `details` with middle dots. A line never starts with a dot. */
+/** The no-break space keeps the dot from starting a line. */
+export const DETAIL_SEPARATOR = '\u00a0· ';
+
+/** Joins the non-empty `details` with middle dots. */
 export function joinDetails(
   ...details: (string | false | undefined)[]
 ): string {
-  return details.filter(Boolean).join('\u00a0· ');
+  return details.filter(Boolean).join(DETAIL_SEPARATOR);
 }

@@ -9,15 +9,18 @@ import {
   PAGE_PADDING,
 } from '../../stylesheets';
 import {formatDuration} from '../../translation/formatters';
-import {AppText, formatSize, useStorageUsage} from '../generic';
+import {
+  AppText,
+  DETAIL_SEPARATOR,
+  formatSize,
+  useStorageUsage,
+} from '../generic';
 
 type ProjectTotalsProps = {
   projects: Project[];
   /** The storage figure covers every project, so a filtered list omits it. */
   isFiltered: boolean;
 };
-
-const SEPARATOR = '\u00a0· ';
 
 export function ProjectTotals({
   projects,
@@ -44,7 +47,7 @@ export function ProjectTotals({
           count={sumBy(projects, project => project.stepCount)}
           components={components}
         />
-        {SEPARATOR}
+        {DETAIL_SEPARATOR}
         <Trans
           i18nKey="projects.totals.duration"
           values={{duration}}
@@ -52,7 +55,7 @@ export function ProjectTotals({
         />
         {usage && !isFiltered && (
           <>
-            {SEPARATOR}
+            {DETAIL_SEPARATOR}
             <Trans
               i18nKey="projects.totals.size"
               values={{size: formatSize(usage.totalBytes)}}

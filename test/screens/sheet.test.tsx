@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {BackHandler, Platform} from 'react-native';
+import {BackHandler, Keyboard, Platform} from 'react-native';
 import {openTab, pressButton, renderApp} from '../support/renderApp';
 
 async function renderSettings() {
@@ -15,6 +15,15 @@ it('hides the screen behind a sheet from screen readers', async () => {
   await pressButton(/Guide language/);
 
   expect(screen.queryByRole('button', {name: 'Delete all data'})).toBeNull();
+});
+
+it('dismisses the keyboard, which would cover it', async () => {
+  await renderSettings();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton(/Guide language/);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('closes on a tap on the backdrop', async () => {

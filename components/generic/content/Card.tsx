@@ -17,7 +17,6 @@ type CardProps = AccessibilityProps & {
   isSelected?: boolean;
   isDisabled?: boolean;
   onPress?(): void;
-  onLongPress?(): void;
   /** Positions and sizes the card. */
   style?: StyleProp<ViewStyle>;
   /** Lays out the children. The default padding is 12. */
@@ -30,7 +29,6 @@ export function Card({
   isSelected = false,
   isDisabled,
   onPress,
-  onLongPress,
   style,
   contentStyle,
   ...accessibilityProps
@@ -71,7 +69,6 @@ export function Card({
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
       style={cardStyle}>
       {content}
     </TouchableRipple>

@@ -50,6 +50,8 @@ export function Notice({
   return (
     <View
       aria-live="polite"
+      // A flattened view has no native children, so their changes would not be announced.
+      collapsable={false}
       style={[styles.card, {backgroundColor: colors[background]}, style]}>
       <View style={styles.cardBody}>
         <Icon icon={icon ?? ICONS_BY_TONE[tone]} color={foreground} />

@@ -12,7 +12,6 @@ import {
   hasHighlight,
   type Point,
   type Project,
-  type Rect,
   type Size,
   type Step,
 } from '../../../models';
@@ -25,6 +24,7 @@ import {
 import {createThemedStyles, radii} from '../../../stylesheets';
 import {useServices} from '../data/contexts';
 import {useElementSize} from '../hooks/useElementSize';
+import {getRectStyle} from '../layout/getRectStyle';
 import {Icon} from './Icon';
 
 type ImageFit = 'cover' | 'contain';
@@ -73,15 +73,6 @@ function getFrameStyle(
     height,
     left: getOffset(viewSize.width, width, focus.x),
     top: getOffset(viewSize.height, height, focus.y),
-  };
-}
-
-function getRectStyle({x, y, w, h}: Rect): ViewStyle {
-  return {
-    left: `${x * 100}%`,
-    top: `${y * 100}%`,
-    width: `${w * 100}%`,
-    height: `${h * 100}%`,
   };
 }
 
@@ -151,7 +142,6 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
   },
   highlight: {
-    position: 'absolute',
     borderWidth: 2,
     borderRadius: 4,
     borderColor: colors.highlight,

@@ -28,8 +28,6 @@ type TextFieldProps = Omit<
   /** Shows a counter. Longer input is not cut off: pass `error` for it. */
   characterLimit?: number;
   error?: string;
-  onFocus?(): void;
-  onBlur?(): void;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -39,8 +37,6 @@ export function TextField({
   value,
   characterLimit,
   error,
-  onFocus,
-  onBlur,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -54,13 +50,11 @@ export function TextField({
   function handleFocus(): void {
     setIsFocused(true);
     focusedFieldTracker?.trackField(fieldRef.current);
-    onFocus?.();
   }
 
   function handleBlur(): void {
     setIsFocused(false);
     focusedFieldTracker?.releaseField(fieldRef.current);
-    onBlur?.();
   }
 
   return (

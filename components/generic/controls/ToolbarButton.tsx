@@ -1,6 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ActivityIndicator, TouchableRipple} from 'react-native-paper';
 import {
   DISABLED_OPACITY,
@@ -29,6 +29,9 @@ export function ToolbarButton({
   isDisabled,
   isLoading,
 }: ToolbarButtonProps): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  // A word must not break. It keeps its width, or scales down when text is enlarged.
+  const isOneWord = !label.includes(' ');
   return (
     <TouchableRipple
       borderless
@@ -37,7 +40,11 @@ export function ToolbarButton({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, isDisabled && styles.disabled]}>
+      style={[
+        styles.button,
+        isOneWord && fontScale <= 1 && styles.fixedWidth,
+        isDisabled && styles.disabled,
+      ]}>
       <View style={styles.content}>
         {isLoading ? (
           <ActivityIndicator aria-hidden size={ICON_SIZE} />
@@ -48,6 +55,8 @@ export function ToolbarButton({
           variant="badge"
           color="primary"
           isCentered
+          numberOfLines={isOneWord ? 1 : 2}
+          adjustsFontSizeToFit={fontScale > 1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {label}
         </AppText>
@@ -63,6 +72,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     borderRadius: radii.control,
   },
+  fixedWidth: {flexShrink: 0},
   disabled: {opacity: DISABLED_OPACITY},
   content: {
     alignItems: 'center',

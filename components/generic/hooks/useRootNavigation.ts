@@ -6,6 +6,16 @@ export function useRootNavigation(): RootNavigation {
   return useNavigation<RootNavigation>();
 }
 
+/** Returns a function that pops the calling route. It does nothing once the route has lost focus, as on a second tap. */
+export function useCloseScreen(): () => void {
+  const navigation = useRootNavigation();
+  return () => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+}
+
 /** Returns a function that closes every stacked screen and shows a tab. */
 export function useOpenTab(): (screen: keyof TabParamList) => void {
   const navigation = useRootNavigation();

@@ -11,7 +11,7 @@ import {
 import {AppText} from '../content/AppText';
 import {IconButton, type IconButtonProps} from '../controls/IconButton';
 import {useElementSize} from '../hooks/useElementSize';
-import {useRootNavigation} from '../hooks/useRootNavigation';
+import {useCloseScreen} from '../hooks/useRootNavigation';
 import {Wordmark} from './Wordmark';
 
 type HeaderProps = {
@@ -57,20 +57,12 @@ export function HeaderButton(
 
 export function BackButton(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useRootNavigation();
-
-  function goBack(): void {
-    // A second tap arrives while the screen is already closing.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
+  const closeScreen = useCloseScreen();
   return (
     <HeaderButton
       icon={ChevronLeft}
       label={t('common.back')}
-      onPress={goBack}
+      onPress={closeScreen}
     />
   );
 }

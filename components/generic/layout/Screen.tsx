@@ -3,6 +3,7 @@ import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../../stylesheets';
+import {useDoubleTapCapture} from '../hooks/useDoubleTapCapture';
 import {setContentBottom} from '../overlays/FloatingArea';
 import {BackButton, Header} from './Header';
 import {useBottomInset} from './useBottomInset';
@@ -33,6 +34,9 @@ export function Screen({
   const {left, right} = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
+  const shouldCaptureTouch = useDoubleTapCapture(
+    headerLeft ? 'customButton' : 'backButton',
+  );
   const [measuredBottom, setMeasuredBottom] = useState(0);
 
   useEffect(() => {
@@ -47,6 +51,7 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
+      onStartShouldSetResponderCapture={shouldCaptureTouch}
       style={styles.screen}>
       <Header
         title={title}

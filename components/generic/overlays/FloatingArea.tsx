@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {create} from 'zustand';
+import {useDoubleTapCapture} from '../hooks/useDoubleTapCapture';
 
 /** The height that the floating stop control occupies above the content's bottom edge. */
 export const STOP_CONTROL_CLEARANCE = 68;
@@ -15,7 +16,14 @@ export function setContentBottom(y: number): void {
 /** Places `children` above the focused screen's tab bar, action bar or keyboard. */
 export function FloatingArea({children}: {children: ReactNode}): ReactElement {
   const height = useContentBottom() ?? '100%';
-  return <View style={[styles.area, {height}]}>{children}</View>;
+  const shouldCaptureTouch = useDoubleTapCapture();
+  return (
+    <View
+      onStartShouldSetResponderCapture={shouldCaptureTouch}
+      style={[styles.area, {height}]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -7,9 +7,10 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import type {DialogAction} from '../../../services/interfaces';
 import {usePlatformComponents, useRequiredContext} from '../data/contexts';
+import {useDoubleTapCapture} from '../hooks/useDoubleTapCapture';
 
 type Choice<Value> = Pick<DialogAction, 'label' | 'role'> & {value: Value};
 
@@ -59,6 +60,7 @@ export function PromptProvider({
   const {ConfirmDialog} = usePlatformComponents();
   const [dialog, setDialog] = useState<Dialog>();
   const isOpenRef = useRef(false);
+  const shouldCaptureTouch = useDoubleTapCapture();
 
   const controller = useMemo<PromptController>(() => {
     async function requestChoice<Value>({
@@ -108,21 +110,23 @@ export function PromptProvider({
     <PromptContext value={controller}>
       {children}
       {dialog && (
-        <ConfirmDialog
-          key={dialog.id}
-          isVisible={dialog.isVisible}
-          title={dialog.title}
-          message={dialog.message}
-          actions={[
-            ...dialog.actions,
-            {
-              label: t('common.cancel'),
-              role: 'cancel',
-              onPress: dialog.onCancel,
-            },
-          ]}
-          onDismiss={dialog.onCancel}
-        />
+        <View onStartShouldSetResponderCapture={shouldCaptureTouch}>
+          <ConfirmDialog
+            key={dialog.id}
+            isVisible={dialog.isVisible}
+            title={dialog.title}
+            message={dialog.message}
+            actions={[
+              ...dialog.actions,
+              {
+                label: t('common.cancel'),
+                role: 'cancel',
+                onPress: dialog.onCancel,
+              },
+            ]}
+            onDismiss={dialog.onCancel}
+          />
+        </View>
       )}
     </PromptContext>
   );

@@ -31,6 +31,7 @@ import {
   radii,
 } from '../../../stylesheets';
 import {AppText} from '../content/AppText';
+import {useDoubleTapCapture} from '../hooks/useDoubleTapCapture';
 import {useModalRegistration} from './ModalBackground';
 
 export type SheetProps = {
@@ -69,6 +70,7 @@ export function SheetPanel({
   const {width} = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const wasOpenRef = useRef(isOpen);
+  const shouldCaptureTouch = useDoubleTapCapture();
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, animatedIndex.value + 1),
@@ -81,6 +83,11 @@ export function SheetPanel({
 
   useModalRegistration(isOpen && hasBackdrop);
 
+  // The library avoids the keyboard only for the sheet's own fields; the screen's would cover it.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, [isOpen]);
+
   useEffect(() => {
     if (isOpen === wasOpenRef.current) {
       return;
@@ -89,7 +96,6 @@ export function SheetPanel({
     if (isOpen) {
       sheetRef.current?.expand();
     } else {
-      Keyboard.dismiss();
       sheetRef.current?.close();
     }
   }, [isOpen]);
@@ -97,7 +103,9 @@ export function SheetPanel({
   return (
     <View
       aria-hidden={!isOpen}
+      collapsable={false}
       onAccessibilityEscape={onClose}
+      onStartShouldSetResponderCapture={shouldCaptureTouch}
       style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}>
       {hasBackdrop && (
         <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
