@@ -82,7 +82,8 @@ export function ActiveBroadcast(): ReactElement {
 const styles = StyleSheet.create({
   column: {justifyContent: 'center'},
   centered: {alignItems: 'center'},
-  instructions: {gap: 16, padding: 16},
+  // In a parent of automatic width, Yoga stretches a growing child to the window's height.
+  instructions: {flexGrow: 0, gap: 16, padding: 16},
   instruction: {flexDirection: 'row', alignItems: 'center', gap: 12},
   instructionText: {flexShrink: 1},
 });
