@@ -30,3 +30,17 @@ export function createList(
   }));
   return [TITLE, ...rows.filter(({y}) => y > 0 && y < 312)];
 }
+
+/** Cards of four rows, 75 px apart. `values` replace labels by row index. */
+export function createCarousel(
+  scrollPx: number,
+  values: Record<number, string>,
+): SceneText[] {
+  return range(40)
+    .map(index => ({
+      text: values[index] ?? getLabel(index),
+      x: 10 + 75 * Math.floor(index / 4) - scrollPx,
+      y: 100 + 10 * (index % 4),
+    }))
+    .filter(({x}) => x > -75 && x < 144);
+}

@@ -8,7 +8,7 @@ import {
   intersectRects,
   unionRects,
 } from '../../video/rects';
-import {areRangesOverlapping} from '../../video/timeRanges';
+import {containsTime} from '../../video/timeRanges';
 import {getPreviewText} from '../detection';
 import {compactTrack} from '../tracking/compactTrack';
 import type {Appearance} from '../tracking/tracker';
@@ -63,18 +63,14 @@ async function createMask(
   };
 }
 
-function areTracksTouching(first: Mask, second: Mask): boolean {
-  const secondEntries = second.track.filter(entry =>
-    areRangesOverlapping(entry, first),
+function startsUnderMask(mask: Mask, earlierMask: Mask): boolean {
+  const [entries, earlierEntries] = [mask, earlierMask].map(({track}) =>
+    track.filter(entry => containsTime(entry, mask.startMs)),
   );
-  return first.track.some(
-    entry =>
-      areRangesOverlapping(entry, second) &&
-      secondEntries.some(
-        other =>
-          areRangesOverlapping(entry, other) &&
-          getArea(intersectRects(entry.rect, other.rect)) > 0,
-      ),
+  return entries.some(entry =>
+    earlierEntries.some(
+      other => getArea(intersectRects(entry.rect, other.rect)) > 0,
+    ),
   );
 }
 
@@ -88,7 +84,7 @@ async function joinInterruptedMasks(
   for (const mask of sortBy(masks, ['startMs'])) {
     openMasks = openMasks.filter(({endMs}) => endMs > mask.startMs);
     const earlierMask = openMasks.find(openMask =>
-      areTracksTouching(openMask, mask),
+      startsUnderMask(mask, openMask),
     );
     if (earlierMask) {
       Object.assign(

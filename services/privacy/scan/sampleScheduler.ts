@@ -111,7 +111,9 @@ export function createSampleScheduler({
 
   /** A screen between two cuts can hold text of its own, unlike a frame of an animation. */
   function listFlashedScreens(): Screen[] {
-    return briefScreens.length > MAX_FLASH_COUNT ? [] : briefScreens;
+    return isOnlyScrolled || briefScreens.length > MAX_FLASH_COUNT
+      ? []
+      : briefScreens;
   }
 
   function endLastRange(endMs: number): void {

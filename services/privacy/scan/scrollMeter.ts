@@ -16,6 +16,8 @@ const INTERVAL_ACROSS_LINES = 0.8;
 const INTERVAL_ALONG_LINES = 0.4;
 /** In viewports. Separates a carousel from a push, after which all new content is still visible. */
 const MAX_PUSH_DISTANCE = 1.15;
+/** Separates the rest of a push from a slow carousel, whose frames do not stay queued. */
+const MAX_PUSH_MS = 800;
 /** Separates a resting finger from a scroll that reveals a line. */
 const MIN_REVEAL_DISTANCE_PX = 6;
 
@@ -31,7 +33,9 @@ export function getScrollMotion({motions}: FrameChange): Motion | undefined {
   return motions.find(({support}) => support >= MIN_SCROLL_SUPPORT);
 }
 
-export function createScrollMeter<Screen>(): ScrollMeter<Screen> {
+export function createScrollMeter<
+  Screen extends {lastShownMs: number},
+>(): ScrollMeter<Screen> {
   let isVertical = true;
   let viewportPx = 0;
   let distancePx = 0;
@@ -104,10 +108,13 @@ export function createScrollMeter<Screen>(): ScrollMeter<Screen> {
       if (isReversal) {
         return [screen];
       }
-      return isAcrossLines ||
-        Math.abs(distancePx) > MAX_PUSH_DISTANCE * viewportPx
-        ? checkpoints.splice(0)
-        : [];
+      const waitedMs =
+        screen.lastShownMs - (checkpoints.at(0) ?? screen).lastShownMs;
+      const canBePush =
+        !isAcrossLines &&
+        Math.abs(distancePx) <= MAX_PUSH_DISTANCE * viewportPx &&
+        waitedMs <= MAX_PUSH_MS;
+      return canBePush ? [] : checkpoints.splice(0);
     },
   };
 }

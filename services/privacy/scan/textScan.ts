@@ -26,7 +26,7 @@ import {createSampleScheduler, type SampleRequest} from './sampleScheduler';
 import {isSameTrackedValue} from './valueVariants';
 
 /** Tracking stays this many steps behind, because the scheduler can still request those frames. */
-const MIN_QUEUED_STEP_COUNT = 32;
+const MIN_QUEUED_STEP_COUNT = 40;
 /** Bounds memory: the frame pass waits for OCR when it is this many steps ahead. */
 const MAX_QUEUED_STEP_COUNT = 180;
 

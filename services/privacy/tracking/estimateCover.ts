@@ -1,7 +1,7 @@
 import {uniqBy} from 'es-toolkit';
 import type {Point, Rect} from '../../../models';
 import {expandRect, unionRects} from '../../video/rects';
-import {isSliding, type ContentState} from './locateContent';
+import {isSliding, type ContentState} from './candidates';
 import {
   getPlacedBox,
   shiftPlacement,

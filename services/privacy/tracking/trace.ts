@@ -11,8 +11,9 @@ import {
   toNormalizedRect,
   unionRects,
 } from '../../video/rects';
+import type {ContentState} from './candidates';
 import {addUncertainty, estimateCover} from './estimateCover';
-import {locateContent, type ContentState, type Location} from './locateContent';
+import {locateContent, type Location} from './locateContent';
 import {
   createTemplate,
   getPlacedBox,

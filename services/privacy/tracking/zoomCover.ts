@@ -8,7 +8,7 @@ import {
   intersectRects,
 } from '../../video/rects';
 import {compareTemplate} from './compareTemplate';
-import type {ContentState} from './locateContent';
+import type {ContentState} from './candidates';
 import {createTemplate, getPlacedBox, shiftPlacement} from './template';
 import {extractFeatures} from './templateFeatures';
 import type {Transition} from './transition';
