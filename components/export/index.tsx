@@ -120,6 +120,7 @@ function ExportContent({project}: {project: Project}): ReactElement {
                 <NotReadyState
                   project={project}
                   isVideoMissing={isVideoMissing}
+                  isInline
                 />
               )}
             </View>
