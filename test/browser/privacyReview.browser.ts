@@ -14,6 +14,8 @@ import {
   waitUntilClose,
 } from './playerHelpers';
 
+const PHONE_WIDTH_PT = 390;
+
 const MASK_RECT = {x: 0.2, y: 0.3, w: 0.4, h: 0.1};
 
 /** About 1 pt of the unzoomed frame's width. */
@@ -164,7 +166,7 @@ defineBrowserTest(
 );
 
 defineBrowserTest(
-  'selecting a suggestion on a phone zooms to it',
+  'selecting a suggestion on a phone zooms the frame to the full width',
   ONE_MASK,
   async app => {
     await openReview(app);
@@ -173,7 +175,7 @@ defineBrowserTest(
 
     await waitUntilClose(
       () => getBox(app.page.getByLabel('Selected mask')),
-      {x: 68, width: 254},
+      {x: MASK_RECT.x * PHONE_WIDTH_PT, width: MASK_RECT.w * PHONE_WIDTH_PT},
       2,
     );
   },

@@ -16,6 +16,9 @@ export const MAX_ZOOM_SCALE = 8;
 /** The scale that the zoom button applies at least, so that a press always has an effect. */
 const MIN_TARGET_SCALE = 2;
 
+/** Keeps a zoom target's surroundings visible. A tall frame may exceed it to fill the stage's width. */
+const MAX_TARGET_SCALE = 3;
+
 /** The share of the stage that a zoom target fills; the rest holds its handles and context. */
 const TARGET_FILL_RATIO = 0.65;
 
@@ -126,7 +129,7 @@ export function getTargetZoom(
     scale: clampValue(
       fillingScale * TARGET_FILL_RATIO,
       MIN_TARGET_SCALE,
-      MAX_ZOOM_SCALE,
+      Math.max(MAX_TARGET_SCALE, stageSize.width / width),
     ),
     centerX: rect.x + rect.w / 2,
     centerY: rect.y + rect.h / 2,
