@@ -38,6 +38,7 @@ export async function detectInteractions(
     let change: FrameChange | undefined;
     if (previousFrame) {
       change = computeFrameChange(previousFrame, frame);
+      await job.yieldIfDue();
       await detector.addFrame(previousFrame, frame, change);
       await job.yieldIfDue();
     }

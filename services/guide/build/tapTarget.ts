@@ -63,6 +63,22 @@ function isAbbreviation({text, lineText}: Phrase, title: Phrase): boolean {
   );
 }
 
+function isMisreading(phrase: Phrase, title: Phrase): boolean {
+  const similarity = getSimilarity(phrase, title);
+  if (!phrase.isLegible || isAbbreviation(phrase, title)) {
+    return similarity >= MIN_LOCAL_SIMILARITY;
+  }
+  // An added letter or another digit is a real difference, as in a plural or a page number.
+  const hasOnlySubstitutedLetters =
+    getComparisonKey(phrase.text).length ===
+      getComparisonKey(title.text).length && !/\d/.test(title.text);
+  return (
+    hasOnlySubstitutedLetters &&
+    similarity >= MIN_GLOBAL_SIMILARITY &&
+    similarity < 1
+  );
+}
+
 function addPadding(rect: Rect): Rect {
   return expandRect(rect, LABEL_PADDING.x, LABEL_PADDING.y);
 }
@@ -95,16 +111,9 @@ function selectMainPhrase(phrases: Phrase[]): Phrase | undefined {
 }
 
 function isTouched(phrase: Phrase, pressRect: Rect): boolean {
-  return (
-    isInSameRow(phrase.rect, pressRect) &&
-    isOverlapping(
-      expandRect(
-        phrase.rect,
-        MAX_TOUCH_DISTANCE * getCharacterWidth(phrase),
-        0,
-      ),
-      pressRect,
-    )
+  return isOverlapping(
+    expandRect(phrase.rect, MAX_TOUCH_DISTANCE * getCharacterWidth(phrase), 0),
+    pressRect,
   );
 }
 
@@ -133,12 +142,8 @@ export function findPressedTarget(
   ) {
     return {rect: controlRect};
   }
-  const isMisreadTitle = (phrase: Phrase): boolean =>
-    nextTitle !== undefined &&
-    (!phrase.isLegible || isAbbreviation(phrase, nextTitle)) &&
-    getSimilarity(phrase, nextTitle) >= MIN_LOCAL_SIMILARITY;
-  if (contained.some(isMisreadTitle)) {
-    return {rect: controlRect, label: nextTitle?.text};
+  if (nextTitle && contained.some(phrase => isMisreading(phrase, nextTitle))) {
+    return {rect: controlRect, label: nextTitle.text};
   }
   const isRow = pressRect.w >= MIN_ROW_WIDTH;
   const neighbor = selectMainPhrase(
