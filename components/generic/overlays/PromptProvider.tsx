@@ -110,7 +110,9 @@ export function PromptProvider({
     <PromptContext value={controller}>
       {children}
       {dialog && (
-        <View onStartShouldSetResponderCapture={shouldCaptureTouch}>
+        <View
+          aria-modal={dialog.isVisible}
+          onStartShouldSetResponderCapture={shouldCaptureTouch}>
           <ConfirmDialog
             key={dialog.id}
             isVisible={dialog.isVisible}
