@@ -1,8 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {HeaderButton} from '../generic';
-import {useCloseScreen} from './useCloseScreen';
+import {HeaderButton, useCloseScreen} from '../generic';
 
 /** Replaces the back button on a route that slides up. */
 export function CloseButton(): ReactElement {

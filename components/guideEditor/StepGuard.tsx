@@ -2,9 +2,15 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Project, Step} from '../../models';
-import {Button, ErrorState, ProjectGuard, Screen, useSteps} from '../generic';
+import {
+  Button,
+  ErrorState,
+  ProjectGuard,
+  Screen,
+  useCloseScreen,
+  useSteps,
+} from '../generic';
 import type {StepParams} from '../routes';
-import {useCloseScreen} from './useCloseScreen';
 
 /** The step at `index` of `steps`. */
 export type StepContext = {project: Project; steps: Step[]; index: number};

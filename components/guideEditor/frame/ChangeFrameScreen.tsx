@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../generic';
+import {useCloseScreen, useServices} from '../../generic';
 import type {RootScreenProps} from '../../routes';
 import {StepGuard} from '../StepGuard';
-import {useCloseScreen} from '../useCloseScreen';
 import {FramePicker} from './FramePicker';
 
 export function ChangeFrameScreen({

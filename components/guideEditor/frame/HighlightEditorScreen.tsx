@@ -10,7 +10,13 @@ import {
   type Rect,
   type Step,
 } from '../../../models';
-import {Button, useAction, useServices, useSnackbar} from '../../generic';
+import {
+  Button,
+  useAction,
+  useCloseScreen,
+  useServices,
+  useSnackbar,
+} from '../../generic';
 import {
   EditableRect,
   playerColors,
@@ -21,7 +27,6 @@ import {
 } from '../../player';
 import type {RootScreenProps} from '../../routes';
 import {StepGuard} from '../StepGuard';
-import {useCloseScreen} from '../useCloseScreen';
 import {useDoubleTapGuard} from '../useDoubleTapGuard';
 import {StageScreen} from './StageScreen';
 

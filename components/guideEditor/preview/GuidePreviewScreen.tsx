@@ -12,12 +12,12 @@ import {
   ProgressBar,
   ProjectGuard,
   Screen,
+  useCloseScreen,
   usePlatformComponents,
   useServices,
 } from '../../generic';
 import type {RootScreenProps} from '../../routes';
 import {CloseButton} from '../CloseButton';
-import {useCloseScreen} from '../useCloseScreen';
 
 function GuidePreview({project}: {project: Project}): ReactElement {
   const {t} = useTranslation();

@@ -9,12 +9,16 @@ import {
   MIN_TOUCH_SIZE,
   typography,
 } from '../../../stylesheets';
-import {AppText, IconButton, useIsShortWindow} from '../../generic';
+import {
+  AppText,
+  IconButton,
+  useCloseScreen,
+  useIsShortWindow,
+} from '../../generic';
 import {playerColors} from '../../player';
 import type {RootScreenProps} from '../../routes';
 import {StepArrowButton} from '../StepArrowButton';
 import {StepGuard, type StepContext} from '../StepGuard';
-import {useCloseScreen} from '../useCloseScreen';
 import {useContentFontScale} from '../useContentFontScale';
 import {ScreenshotPager, type ScreenshotPagerHandle} from './ScreenshotPager';
 

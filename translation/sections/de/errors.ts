@@ -49,7 +49,7 @@ export default {
     remedy: 'Nimm sie an oder lehne sie ab und exportiere erneut.',
   },
   'guide/merge-too-long': {
-    title: 'Diese Schritte sind zum Zusammenführen zu lang',
+    title: 'Diese Schritte sind zum Verbinden zu lang',
     remedy: 'Kürze ihre Anweisungen oder wähle weniger Schritte aus.',
   },
   'inbox/unavailable': {
