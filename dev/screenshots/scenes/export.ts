@@ -26,7 +26,9 @@ async function openExport({
       projectId,
     })})`,
   );
-  await page.getByText(t('common.detectionWarning')).waitFor();
+  await page
+    .getByRole('heading', {name: t('exportScreen.title'), exact: true})
+    .waitFor();
 }
 
 function scrollToTop(locator: Locator): Promise<void> {
