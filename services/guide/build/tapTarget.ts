@@ -111,9 +111,19 @@ function selectMainPhrase(phrases: Phrase[]): Phrase | undefined {
 }
 
 function isTouched(phrase: Phrase, pressRect: Rect): boolean {
-  return isOverlapping(
-    expandRect(phrase.rect, MAX_TOUCH_DISTANCE * getCharacterWidth(phrase), 0),
-    pressRect,
+  // The highlight of a row may reach into the lines above and below it.
+  const isInReach =
+    pressRect.w < MIN_ROW_WIDTH || isInSameRow(phrase.rect, pressRect);
+  return (
+    isInReach &&
+    isOverlapping(
+      expandRect(
+        phrase.rect,
+        MAX_TOUCH_DISTANCE * getCharacterWidth(phrase),
+        0,
+      ),
+      pressRect,
+    )
   );
 }
 
