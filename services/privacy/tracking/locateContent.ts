@@ -96,11 +96,13 @@ export async function locateContent(
       : {placement: state.placement, isCertain: true};
   }
   await job.yieldIfDue();
+  const searchedPlacements = searchPlacements(state, transition.to);
+  await job.yieldIfDue();
   const searchedMatch = await findBestMatch(
     job,
     state,
     transition,
-    searchPlacements(state, transition.to),
+    searchedPlacements,
   );
   if (searchedMatch && searchedMatch.score >= STRONG_SCORE) {
     return {placement: searchedMatch.placement, isCertain: true};

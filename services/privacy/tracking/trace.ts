@@ -36,6 +36,8 @@ export const TIME_PADDING_MS = 250;
 const MAX_ANIMATION_GAP_MS = 200;
 /** Separates the rest of a transition from an animation that continues without the content. */
 const MAX_LOST_STEP_COUNT = 12;
+/** The same for a push or a back swipe, in which a few unmatched characters can show for long. */
+const MAX_LOST_PUSH_STEP_COUNT = 36;
 const AT_REST: Placement = {x: 0, y: 0, zoomLevel: 0};
 
 /** Content to follow. Coordinates are normalized. */
@@ -191,7 +193,13 @@ export async function advanceTrace(
     : frameTransition;
   const {atMs, changedRects} = transition;
   const wasAtRest = Math.abs(atMs - trace.changedAtMs) > MAX_ANIMATION_GAP_MS;
-  if (trace.lostStepCount >= (wasAtRest ? 1 : MAX_LOST_STEP_COUNT)) {
+  const isPushing = transition.shifts.some(
+    shift => shift.x * trace.velocity.x > 0,
+  );
+  const maxLostStepCount = isPushing
+    ? MAX_LOST_PUSH_STEP_COUNT
+    : MAX_LOST_STEP_COUNT;
+  if (trace.lostStepCount >= (wasAtRest ? 1 : maxLostStepCount)) {
     endTrace(trace, atMs);
     return;
   }
