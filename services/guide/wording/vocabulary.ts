@@ -36,7 +36,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
       "so|ok|all right|well|now|then|just|simply|please|first|next|finally|go ahead and|what you do is|you need to|you have to|you want to|you'll want to|we need to|we have to|we're going to|we are going to|i'm going to|i am going to|i'm gonna|let's",
     statementMarkers: "is|are|was|were|i|i'm|my|we|our",
     imperatives:
-      'add|allow|cancel|change|check|choose|click|close|confirm|copy|create|delete|drag|edit|enter|fill|find|go|hold|keep|look|make|move|open|paste|pick|press|read|remove|return|review|save|scroll|search|select|send|set|share|sign|swipe|switch|tap|turn|type|use|wait',
+      'add|allow|cancel|change|check|choose|click|close|confirm|continue|copy|create|delete|download|drag|edit|enter|fill|find|finish|go|hold|keep|look|make|move|open|paste|pick|press|read|remove|repeat|restart|retry|return|review|save|scroll|search|select|send|set|share|sign|start|submit|swipe|switch|tap|turn|type|use|wait',
     locationPrefixes: 'on the|in the',
     imperativesByPhrase: {
       'click on|click|hit|tap on': 'tap',
@@ -83,7 +83,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
       'vale|o sea|entonces|ahora|luego|simplemente|por favor|primero|después|por último',
     statementMarkers: 'y|o|mi|mis|me|nos',
     imperatives:
-      'abre|activa|añade|busca|cambia|cierra|comprueba|confirma|desliza|desplázate|elige|elimina|envía|escribe|espera|guarda|introduce|pulsa|revisa|selecciona|toca|ve|vuelve',
+      'abre|activa|añade|busca|cambia|cierra|comprueba|confirma|continúa|desliza|desplázate|elige|elimina|envía|escribe|espera|guarda|introduce|pulsa|revisa|selecciona|toca|ve|vuelve',
     locationPrefixes: 'en',
     imperativesByPhrase: {
       'vamos a tocar|voy a tocar|hay que tocar|tienes que tocar|tocamos|pulsamos|haz clic en|hacemos clic en':
@@ -103,7 +103,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
     leadIns: "alors|ok|maintenant|puis|ensuite|d'abord|enfin|bon",
     statementMarkers: 'et|ou|puis|je|on|mon|ma|mes',
     imperatives:
-      'accédez|activez|ajoutez|allez|appuyez|attendez|balayez|choisissez|confirmez|enregistrez|envoyez|faites|fermez|modifiez|ouvrez|recherchez|revenez|saisissez|sélectionnez|supprimez|touchez|vérifiez',
+      'accédez|activez|ajoutez|allez|appuyez|attendez|balayez|choisissez|confirmez|continuez|enregistrez|envoyez|faites|fermez|modifiez|ouvrez|recherchez|revenez|saisissez|sélectionnez|supprimez|touchez|vérifiez',
     locationPrefixes: 'sur|dans',
     imperativesByPhrase: {
       "on appuie|on va appuyer|il faut appuyer|j'appuie|vous appuyez|on clique|je clique|cliquez":
@@ -122,7 +122,7 @@ export const VOCABULARIES: Record<LanguageCode, Vocabulary> = {
     leadIns: 'ok|adesso|poi|per favore|ora|prima|per prima cosa|infine',
     statementMarkers: 'e|o|poi|mio|mia|miei|mi|ci',
     imperatives:
-      'aggiungi|apri|attendi|attiva|cerca|chiudi|conferma|controlla|digita|elimina|inserisci|invia|modifica|premi|salva|scegli|scorri|seleziona|tocca|torna|vai|verifica',
+      'aggiungi|apri|attendi|attiva|cerca|chiudi|conferma|continua|controlla|digita|elimina|inserisci|invia|modifica|premi|salva|scegli|scorri|seleziona|tocca|torna|vai|verifica',
     locationPrefixes: 'nella|nel|in',
     imperativesByPhrase: {
       'devi toccare|bisogna toccare|tocchiamo|clicchiamo su|clicca su': 'tocca',
