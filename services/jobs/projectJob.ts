@@ -3,8 +3,8 @@ import type {PlatformServices} from '../interfaces';
 import type {Storage} from '../storage';
 import {throwIfAborted} from './cancellation';
 
-/** Half a 60 Hz display frame, so that the unit of work in progress still ends within the frame. */
-const TIME_SLICE_MS = 8;
+/** A quarter of a 60 Hz display frame, so that the unit of work in progress still ends within the frame. */
+const TIME_SLICE_MS = 4;
 
 /** What long-running work on one project receives. */
 export type ProjectJob = {
