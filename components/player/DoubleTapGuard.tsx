@@ -1,14 +1,12 @@
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {DOUBLE_TAP_INTERVAL_MS} from '../generic';
 
 type DoubleTapGuardProps = {
   mode: string | undefined;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
-
-/** Separates the second tap of a double tap from a new press. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Is inert just after `mode` changes, so that a double tap cannot press the button that replaces its target. */
 export function DoubleTapGuard({

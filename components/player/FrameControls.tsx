@@ -7,7 +7,6 @@ import {formatTimecode} from '../../translation/formatters';
 import {IconButton} from '../generic';
 import {PlayButton} from './PlayButton';
 import {CurrentTimeLabel, TimeLabel} from './TimeLabel';
-import {TIMELINE_INSET_PT} from './timelineLayout';
 import type {Playback} from './usePlayback';
 
 /** Play, frame stepping and the times, for the line below a `Timeline`. */
@@ -44,7 +43,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: TIMELINE_INSET_PT,
+    paddingHorizontal: 24,
   },
   start: {flex: 1},
   end: {flex: 1, alignItems: 'flex-end'},

@@ -49,12 +49,10 @@ export function PlayerScreen({
         <View
           style={[
             styles.player,
-            isBeside
-              ? [
-                  styles.playerCard,
-                  {marginLeft: margin, marginVertical: margin},
-                ]
-              : {flex: playerHeightRatio},
+            isBeside && [
+              styles.playerCard,
+              {marginLeft: margin, marginVertical: margin},
+            ],
           ]}>
           {player}
         </View>
@@ -62,7 +60,10 @@ export function PlayerScreen({
           style={
             isBeside
               ? {width}
-              : {flex: 1 - playerHeightRatio, minHeight: minPanelHeight}
+              : {
+                  flexBasis: `${(1 - playerHeightRatio) * 100}%`,
+                  minHeight: minPanelHeight,
+                }
           }>
           {children}
           {isBeside && (
@@ -79,6 +80,10 @@ export function PlayerScreen({
 const styles = StyleSheet.create({
   split: {flex: 1},
   row: {flexDirection: 'row'},
-  player: {overflow: 'hidden', backgroundColor: playerColors.background},
-  playerCard: {flex: 1, borderRadius: radii.card},
+  player: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: playerColors.background,
+  },
+  playerCard: {borderRadius: radii.card},
 });

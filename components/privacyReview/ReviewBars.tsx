@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Rect} from '../../models';
-import {ActionBar, Button, useBackHandler, useRootNavigation} from '../generic';
+import {ActionBar, Button, useBackHandler, useCloseScreen} from '../generic';
 
 type ReviewBarProps = {canAddRegion: boolean; onAddRegion(): void};
 
@@ -17,14 +17,7 @@ export function ReviewBar({
   onAddRegion,
 }: ReviewBarProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useRootNavigation();
-
-  function closeReview(): void {
-    // A second tap arrives while the screen is already closing.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
+  const closeReview = useCloseScreen();
 
   return (
     <ActionBar>

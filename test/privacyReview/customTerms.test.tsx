@@ -69,6 +69,8 @@ it('restores a removed term on Undo', async () => {
   await pressButton('Undo');
   await waitUntilIdle();
 
-  expect(screen.getByLabelText('Stop hiding “Wallet”')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('Stop hiding “Wallet”'),
+  ).toBeOnTheScreen();
   expect(listTermMasks()).toHaveLength(1);
 });

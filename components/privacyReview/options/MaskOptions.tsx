@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Mask, MaskState, MaskStyle} from '../../../models';
 import {MIN_MASK_DURATION_MS} from '../../../services/privacy/review/adjustMaskRange';
 import {PAGE_PADDING} from '../../../stylesheets';
-import {Button, SegmentedControl} from '../../generic';
+import {Button, SegmentedControl, useIsLargeText} from '../../generic';
 import {RangeFields, type Playback} from '../../player';
 import {getMaskTitle} from '../getMaskTitle';
 import type {MaskActions} from '../useMaskActions';
@@ -30,6 +30,7 @@ export function MaskOptions({
   onDone,
 }: MaskOptionsProps): ReactElement {
   const {t} = useTranslation();
+  const buttonStyle = !useIsLargeText() && styles.halfWidthButton;
   const isRegion = mask.patternType === 'manual';
 
   function decideMask(state: MaskState): void {
@@ -77,12 +78,14 @@ export function MaskOptions({
             icon={Trash}
             variant="destructive"
             onPress={deleteMask}
-            style={styles.button}
+            isExpanded
+            style={buttonStyle}
           />
           <Button
             label={t('common.done')}
             onPress={onDone}
-            style={styles.button}
+            isExpanded
+            style={buttonStyle}
           />
         </View>
       ) : (
@@ -91,12 +94,14 @@ export function MaskOptions({
             label={t('privacyReview.reject')}
             variant="tonal"
             onPress={() => decideMask('rejected')}
-            style={styles.button}
+            isExpanded
+            style={buttonStyle}
           />
           <Button
             label={t('privacyReview.accept')}
             onPress={() => decideMask('accepted')}
-            style={styles.button}
+            isExpanded
+            style={buttonStyle}
           />
         </View>
       )}
@@ -112,5 +117,5 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: PAGE_PADDING,
   },
-  button: {flexGrow: 1, minWidth: '45%'},
+  halfWidthButton: {flexBasis: '45%'},
 });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Project} from '../../../models';
 import {Sheet} from '../../generic';
+import {DoubleTapGuard} from '../../player';
 import {TermForm} from './TermForm';
 import {TermRow} from './TermRow';
 
@@ -20,9 +21,11 @@ export function TermsSheet({
       onClose={onClose}
       title={t('privacyReview.terms.title')}>
       <TermForm project={project} />
-      {[...project.customTerms].reverse().map(term => (
-        <TermRow key={term} projectId={project.id} term={term} />
-      ))}
+      <DoubleTapGuard mode={String(project.customTerms.length)}>
+        {[...project.customTerms].reverse().map(term => (
+          <TermRow key={term} projectId={project.id} term={term} />
+        ))}
+      </DoubleTapGuard>
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import {useId, type ReactElement} from 'react';
-import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {
   Defs,
   LinearGradient,
@@ -12,6 +12,7 @@ import {
   type MaskState,
   type Rect,
 } from '../../../models';
+import {getRectStyle} from '../../generic';
 import {playerColors} from '../../player';
 
 type MaskShapeProps = {
@@ -30,16 +31,6 @@ const FILL_OPACITIES: Record<MaskState, number> = {
   suggested: 0.35,
   rejected: 0,
 };
-
-function getRectStyle({x, y, w, h}: Rect): ViewStyle {
-  return {
-    position: 'absolute',
-    left: `${x * 100}%`,
-    top: `${y * 100}%`,
-    width: `${w * 100}%`,
-    height: `${h * 100}%`,
-  };
-}
 
 export function MaskShape({
   mask: {state, style},
