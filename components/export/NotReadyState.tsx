@@ -4,13 +4,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Project} from '../../models';
 import {
-  Button,
+  BackToProjectButton,
   describeError,
   EmptyState,
   ErrorState,
-  ProgressBar,
-  useProcessingProgress,
-  useRootNavigation,
+  ProcessingState,
 } from '../generic';
 
 type NotReadyStateProps = {
@@ -27,16 +25,8 @@ export function NotReadyState({
   isInline,
 }: NotReadyStateProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useRootNavigation();
-  const progress = useProcessingProgress(project.id);
   const {title, remedy} = describeError('export/not-ready');
-  const backButton = (
-    <Button
-      label={t('privacyReview.notReady.back')}
-      variant="tonal"
-      onPress={() => navigation.popTo('ProjectDetail', {projectId: project.id})}
-    />
-  );
+  const backButton = <BackToProjectButton projectId={project.id} />;
 
   if (isVideoMissing) {
     return (
@@ -58,16 +48,12 @@ export function NotReadyState({
     );
   }
   return (
-    <EmptyState
+    <ProcessingState
+      projectId={project.id}
       icon={ScanSearch}
       title={title}
       message={remedy}
-      isInline={isInline}>
-      <ProgressBar
-        fraction={progress?.totalFraction}
-        label={t('privacyReview.notReady.title')}
-      />
-      {backButton}
-    </EmptyState>
+      isInline={isInline}
+    />
   );
 }

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import type {Project} from '../../models';
 import {ProjectGuard} from '../generic';
 import type {RootScreenProps} from '../routes';
 import {GuideEditor} from './GuideEditor';
+import {hasGuide} from './hasGuide';
 import {NotReadyScreen} from './NotReadyScreen';
 
 export {AddStepScreen} from './frame/AddStepScreen';
@@ -11,11 +11,6 @@ export {HighlightEditorScreen} from './frame/HighlightEditorScreen';
 export {GuidePreviewScreen} from './preview/GuidePreviewScreen';
 export {StepEditorScreen} from './step/StepEditorScreen';
 export {ScreenshotViewerScreen} from './viewer/ScreenshotViewerScreen';
-
-/** The steps of an earlier run stay editable when processing fails. */
-function hasGuide({status, stepCount}: Project): boolean {
-  return status === 'ready' || (status === 'failed' && stepCount > 0);
-}
 
 export function GuideEditorScreen({
   route: {params},

@@ -4,29 +4,19 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Project} from '../../models';
 import {
+  BackToProjectButton,
   Button,
   describeError,
   EmptyState,
-  ProgressBar,
+  ProcessingState,
   Screen,
-  useProcessingProgress,
-  useRootNavigation,
   useServices,
 } from '../generic';
 
 /** Replaces the review while the project's suggestions are incomplete. */
 export function NotReadyScreen({project}: {project: Project}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useRootNavigation();
   const {processing} = useServices();
-  const progress = useProcessingProgress(project.id);
-  const backButton = (
-    <Button
-      label={t('privacyReview.notReady.back')}
-      variant="tonal"
-      onPress={() => navigation.popTo('ProjectDetail', {projectId: project.id})}
-    />
-  );
 
   return (
     <Screen title={t('privacyReview.title')}>
@@ -40,19 +30,15 @@ export function NotReadyScreen({project}: {project: Project}): ReactElement {
             label={t('common.retry')}
             onPress={() => processing.startProcessing(project.id)}
           />
-          {backButton}
+          <BackToProjectButton projectId={project.id} />
         </EmptyState>
       ) : (
-        <EmptyState
+        <ProcessingState
+          projectId={project.id}
           icon={ScanSearch}
           title={t('privacyReview.notReady.title')}
-          message={t('privacyReview.notReady.message')}>
-          <ProgressBar
-            fraction={progress?.totalFraction}
-            label={t('privacyReview.notReady.title')}
-          />
-          {backButton}
-        </EmptyState>
+          message={t('privacyReview.notReady.message')}
+        />
       )}
     </Screen>
   );

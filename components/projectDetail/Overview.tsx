@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Project} from '../../models';
 import {PAGE_PADDING} from '../../stylesheets';
 import {ScrollColumn} from '../generic';
+import {hasGuide} from '../guideEditor/hasGuide';
 import type {Playback} from '../player';
 import {ProcessingCard} from './ProcessingCard';
 import {ProjectHeading} from './ProjectHeading';
@@ -27,9 +28,7 @@ export function Overview({
   onOpenPanel,
 }: OverviewProps): ReactElement {
   const {status, stepCount} = project;
-  // A guide from an earlier run stays accessible when processing fails.
-  const hasResults =
-    status === 'ready' || (status === 'failed' && stepCount > 0);
+  const hasResults = hasGuide(project);
 
   return (
     <ScrollColumn>

@@ -1,7 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {HeaderButton, MenuSheet, Screen, useCloseScreen} from '../../generic';
 import type {RootScreenProps} from '../../routes';
 import {StepGuard, type StepContext} from '../StepGuard';
@@ -23,11 +22,6 @@ function StepEditor({onOpenStep, ...context}: StepEditorProps): ReactElement {
   });
   const options = useStepOptions(steps[index], index, steps.length, edits);
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsMenuOpen(true);
-  }
-
   return (
     <Screen
       title={t('guideEditor.stepPosition', {
@@ -38,7 +32,7 @@ function StepEditor({onOpenStep, ...context}: StepEditorProps): ReactElement {
         <HeaderButton
           icon={Ellipsis}
           label={t('guideEditor.step.options')}
-          onPress={openMenu}
+          onPress={() => setIsMenuOpen(true)}
         />
       }>
       <StepForm {...context} onOpenStep={onOpenStep} />

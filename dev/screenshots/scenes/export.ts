@@ -179,7 +179,7 @@ export const scenes: Scene[] = [
     async showState(app) {
       await openExport(app);
       await app.page
-        .getByRole('button', {name: app.t('privacyReview.notReady.back')})
+        .getByRole('button', {name: app.t('common.backToProject')})
         .waitFor();
     },
   },

@@ -17,6 +17,7 @@ export default {
   stepCount_other: '{{count}} Schritte',
   reviewCount: '{{count}} zu prüfen',
   detectionWarning: 'Die Erkennung kann etwas übersehen. Prüfe vor dem Teilen.',
+  backToProject: 'Zurück zum Projekt',
   backToProjects: 'Zurück zu den Projekten',
   startFailed: 'Stepveil konnte nicht starten',
   tabs: {

@@ -126,6 +126,5 @@ export default {
     title: 'Anleitung wird erstellt',
     message: 'Schritte erscheinen hier, sobald die Aufnahme verarbeitet ist.',
     failedTitle: 'Die Anleitung wurde nicht erstellt',
-    back: 'Zurück zum Projekt',
   },
 };

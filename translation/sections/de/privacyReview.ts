@@ -76,7 +76,6 @@ export default {
     title: 'Suche nach privaten Angaben',
     message: 'Vorschläge erscheinen hier, sobald die Aufnahme verarbeitet ist.',
     failedTitle: 'Diese Aufnahme wurde nicht geprüft',
-    back: 'Zurück zum Projekt',
   },
   corruptMasks: {
     title_one: '{{count}} Maske ist nicht lesbar und wird nicht angewendet',

@@ -17,6 +17,7 @@ export default {
   stepCount_other: '{{count}} steps',
   reviewCount: '{{count}} to review',
   detectionWarning: 'Detection can miss items. Review before sharing.',
+  backToProject: 'Back to project',
   backToProjects: 'Back to Projects',
   startFailed: 'Stepveil couldn’t start',
   tabs: {

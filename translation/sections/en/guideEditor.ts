@@ -118,6 +118,5 @@ export default {
     title: 'Building your guide',
     message: 'Steps appear here as soon as the recording has been processed.',
     failedTitle: 'The guide couldn’t be built',
-    back: 'Back to project',
   },
 };

@@ -77,7 +77,6 @@ export default {
     message:
       'Suggestions appear here as soon as the recording has been processed.',
     failedTitle: 'This recording hasn’t been checked',
-    back: 'Back to project',
   },
   corruptMasks: {
     title_one: '{{count}} mask can’t be read and won’t be applied',

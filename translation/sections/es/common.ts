@@ -18,6 +18,7 @@ export default {
   reviewCount: '{{count}} por revisar',
   detectionWarning:
     'La detección puede omitir datos. Revisa antes de compartir.',
+  backToProject: 'Volver al proyecto',
   backToProjects: 'Volver a Proyectos',
   startFailed: 'No se pudo iniciar Stepveil',
   tabs: {

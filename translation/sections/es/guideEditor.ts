@@ -123,6 +123,5 @@ export default {
     title: 'Creando tu guía',
     message: 'Los pasos aparecerán aquí cuando se procese la grabación.',
     failedTitle: 'No se pudo crear la guía',
-    back: 'Volver al proyecto',
   },
 };

@@ -76,7 +76,6 @@ export default {
     title: 'Buscando datos privados',
     message: 'Las sugerencias aparecerán aquí cuando se procese la grabación.',
     failedTitle: 'Esta grabación no se ha analizado',
-    back: 'Volver al proyecto',
   },
   corruptMasks: {
     title_one: '{{count}} máscara es ilegible y no se aplicará',

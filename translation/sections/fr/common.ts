@@ -18,6 +18,7 @@ export default {
   reviewCount: '{{count}} à vérifier',
   detectionWarning:
     'La détection peut omettre des éléments. Vérifiez avant de partager.',
+  backToProject: 'Retour au projet',
   backToProjects: 'Retour aux projets',
   startFailed: 'Stepveil n’a pas pu démarrer',
   tabs: {

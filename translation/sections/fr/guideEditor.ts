@@ -127,6 +127,5 @@ export default {
     title: 'Création de votre guide',
     message: 'Les étapes apparaîtront ici une fois l’enregistrement traité.',
     failedTitle: 'Le guide n’a pas pu être créé',
-    back: 'Retour au projet',
   },
 };

@@ -78,7 +78,6 @@ export default {
     message:
       'Les suggestions apparaîtront ici une fois l’enregistrement traité.',
     failedTitle: 'Cet enregistrement n’a pas été analysé',
-    back: 'Retour au projet',
   },
   corruptMasks: {
     title_one: '{{count}} masque est illisible et ne sera pas appliqué',

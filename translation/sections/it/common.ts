@@ -18,6 +18,7 @@ export default {
   reviewCount: '{{count}} da rivedere',
   detectionWarning:
     'Il rilevamento può tralasciare qualcosa. Controlla prima di condividere.',
+  backToProject: 'Torna al progetto',
   backToProjects: 'Torna ai progetti',
   startFailed: 'Impossibile avviare Stepveil',
   tabs: {

@@ -125,6 +125,5 @@ export default {
     title: 'Creazione della guida',
     message: 'I passaggi compariranno qui al termine dell’elaborazione.',
     failedTitle: 'Impossibile creare la guida',
-    back: 'Torna al progetto',
   },
 };

@@ -76,7 +76,6 @@ export default {
     title: 'Ricerca di dati privati',
     message: 'I suggerimenti compariranno qui al termine dell’elaborazione.',
     failedTitle: 'Questa registrazione non è stata analizzata',
-    back: 'Torna al progetto',
   },
   corruptMasks: {
     title_one: '{{count}} maschera è illeggibile e non verrà applicata',

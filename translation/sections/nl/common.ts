@@ -17,6 +17,7 @@ export default {
   stepCount_other: '{{count}} stappen',
   reviewCount: '{{count}} te controleren',
   detectionWarning: 'De detectie kan iets missen. Controleer voordat je deelt.',
+  backToProject: 'Terug naar project',
   backToProjects: 'Terug naar Projecten',
   startFailed: 'Stepveil kon niet starten',
   tabs: {

@@ -125,6 +125,5 @@ export default {
     title: 'Je handleiding wordt gemaakt',
     message: 'Stappen verschijnen hier zodra de opname is verwerkt.',
     failedTitle: 'De handleiding is niet gemaakt',
-    back: 'Terug naar project',
   },
 };

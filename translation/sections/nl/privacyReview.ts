@@ -76,7 +76,6 @@ export default {
     title: 'Zoeken naar privégegevens',
     message: 'Suggesties verschijnen hier zodra de opname is verwerkt.',
     failedTitle: 'Deze opname is niet gecontroleerd',
-    back: 'Terug naar project',
   },
   corruptMasks: {
     title_one: '{{count}} masker is onleesbaar en wordt niet toegepast',
