@@ -1,7 +1,6 @@
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Project} from '../../models';
 import {
   BackToProjectButton,
@@ -24,7 +23,6 @@ export function NotReadyState({
   isVideoMissing,
   isInline,
 }: NotReadyStateProps): ReactElement {
-  const {t} = useTranslation();
   const {title, remedy} = describeError('export/not-ready');
   const backButton = <BackToProjectButton projectId={project.id} />;
 
