@@ -2,13 +2,11 @@ const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
 const FRENCH_BYTE_UNITS = ['Ko', 'Mo', 'Go', 'To'];
 
 function padTwoDigits(value: number): string {
-  'worklet';
   return String(value).padStart(2, '0');
 }
 
 /** Formats as `m:ss`, or as `h:mm:ss` from one hour. */
 export function formatDuration(durationMs: number): string {
-  'worklet';
   const totalSeconds = Math.floor(durationMs / 1000);
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
@@ -20,7 +18,6 @@ export function formatDuration(durationMs: number): string {
 
 /** Formats as `m:ss.t`, with tenths of a second. */
 export function formatTimecode(timeMs: number): string {
-  'worklet';
   return `${formatDuration(timeMs)}.${Math.floor(timeMs / 100) % 10}`;
 }
 

@@ -1,4 +1,0 @@
-export default {
-  defaultProjectTitle: 'Bildschirmaufnahme',
-  defaultStepTitle: 'Neuer Schritt',
-};

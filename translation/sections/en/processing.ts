@@ -1,4 +1,0 @@
-export default {
-  defaultProjectTitle: 'Screen recording',
-  defaultStepTitle: 'New step',
-};

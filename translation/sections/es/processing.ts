@@ -1,4 +1,0 @@
-export default {
-  defaultProjectTitle: 'Grabación de pantalla',
-  defaultStepTitle: 'Paso nuevo',
-};

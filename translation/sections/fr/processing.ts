@@ -1,4 +1,0 @@
-export default {
-  defaultProjectTitle: 'Enregistrement d’écran',
-  defaultStepTitle: 'Nouvelle étape',
-};

@@ -1,4 +1,0 @@
-export default {
-  defaultProjectTitle: 'Registrazione schermo',
-  defaultStepTitle: 'Nuovo passaggio',
-};

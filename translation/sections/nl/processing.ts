@@ -1,4 +1,0 @@
-export default {
-  defaultProjectTitle: 'Schermopname',
-  defaultStepTitle: 'Nieuwe stap',
-};
