@@ -43,7 +43,7 @@ export const exportRecordSchema = z.object({
 
 export type ExportRecord = z.infer<typeof exportRecordSchema>;
 
-export function isVideoFormat(format: ExportFormat): format is VideoFormat {
+function isVideoFormat(format: ExportFormat): format is VideoFormat {
   return VIDEO_FORMATS.some(videoFormat => videoFormat === format);
 }
 
