@@ -71,6 +71,10 @@ const SCENES: Record<string, Scene> = {
         interpolate(timeMs, [1600, 1800], [0, 35]),
     },
   ],
+  'a banner during a scroll': timeMs => [
+    ...createList(interpolate(timeMs, [300, 2800], [0, 150]), {}),
+    ...(timeMs >= 1000 && timeMs < 1500 ? [{text: EMAIL, x: 40, y: 28}] : []),
+  ],
   'an app that zooms into its icon': timeMs => {
     const scale = interpolate(timeMs, [1500, 1700], [1, 0.5]);
     const items = timeMs < 1700 ? createList(0, {4: EMAIL}) : [];
@@ -185,6 +189,38 @@ describe('a suggestion', () => {
       {startMs: 0, endMs: 1250, valueKey: `email:${EMAIL}`},
       {startMs: 1750, endMs: 3000, valueKey: `email:${EMAIL}`},
     ]);
+  });
+
+  it.each([0, 90] as const)(
+    'covers a value that scrolls back and rests clipped, rotated by %d degrees',
+    async rotationDegrees => {
+      const video = await createSyntheticVideo(
+        DURATION_MS,
+        timeMs =>
+          createList(
+            interpolate(timeMs, [300, 800], [0, 100]) -
+              interpolate(timeMs, [1800, 2300], [0, 64.5]),
+            {1: EMAIL},
+          ),
+        {orientationChanges: [{atMs: 0, rotationDegrees}]},
+      );
+
+      const {masks} = await scanVideo(video.job);
+
+      expect(video.listExposedTimes(masks, EMAIL)).toEqual([]);
+    },
+  );
+
+  it('covers a clipped value when its screen shows again', async () => {
+    const video = await createSyntheticVideo(DURATION_MS, timeMs =>
+      timeMs >= 1400 && timeMs < 2200
+        ? createList(490, {})
+        : createList(interpolate(timeMs, [300, 800], [0, 35.5]), {1: EMAIL}),
+    );
+
+    const {masks} = await scanVideo(video.job);
+
+    expect(video.listExposedTimes(masks, EMAIL)).toEqual([]);
   });
 
   it('has a rect for each line of a wrapped value', async () => {

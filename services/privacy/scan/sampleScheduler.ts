@@ -122,7 +122,7 @@ export function createSampleScheduler({
     }
   }
 
-  /** Finds text such as a toast over a playing video: it came, stayed and now goes, all unread. */
+  /** Finds text such as a banner over a playing video or a scroll: it came, stayed and now goes, all unread. */
   function isUnreadTextErased(
     textCells: TextCells,
     grid: CellGrid,
@@ -151,7 +151,7 @@ export function createSampleScheduler({
         (!lastRequest ||
           (atMs - lastRequest.lastShownMs > MAX_SAMPLE_INTERVAL_MS &&
             !(isScrolling && isOnlyScrolled)) ||
-          (!isScrolling && isUnreadTextErased(textCells, change.grid, atMs)))
+          isUnreadTextErased(textCells, change.grid, atMs))
       );
     }
     if (isTextSampled()) {

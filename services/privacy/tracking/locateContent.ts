@@ -17,7 +17,7 @@ import {getPlacedBox, type Placement} from './template';
 import type {Transition} from './transition';
 
 /** A part has fewer pixels than the whole, so it reaches a higher score by chance. */
-const PART_SCORE = 0.9;
+export const PART_SCORE = 0.9;
 /** The rounding of a prediction. */
 const MAX_WEAK_OFFSET_PX = 0.5;
 /** Separates a character, with a space and a caret, from a change of the whole value. */

@@ -18,6 +18,8 @@ export type Probe = Point & {gradient: number};
 export type TemplateFeatures = {
   /** What remains visible when a header, a sheet or another screen covers the rest. */
   parts: Rect[];
+  /** The `parts` that span the width, from top to bottom. */
+  rows: Rect[];
   /** The strongest edges, spread over the template, for a fast search. */
   probes: Probe[];
 };
@@ -29,7 +31,7 @@ export function extractFeatures({
 }: Template): TemplateFeatures {
   const {values, width} = source;
   const edges: Probe[] = [];
-  const parts: Rect[] = [];
+  const rows: Rect[] = [];
   for (let y = 0; y < box.h - 1; y += rowStep) {
     const previousEdgeCount = edges.length;
     for (let x = 1; x < box.w - 1; x++) {
@@ -40,9 +42,10 @@ export function extractFeatures({
       }
     }
     if (edges.length - previousEdgeCount >= MIN_ROW_EDGE_COUNT) {
-      parts.push({x: 0, y, w: box.w, h: 2});
+      rows.push({x: 0, y, w: box.w, h: 2});
     }
   }
+  const parts = [...rows];
   const segmentCount = Math.floor(box.w / SEGMENT_WIDTH_PX);
   const w = box.w / segmentCount;
   for (const x of range(segmentCount).map(index => index * w)) {
@@ -65,5 +68,9 @@ export function extractFeatures({
       probes[index] = edge;
     }
   });
-  return {parts, probes: sortBy(probes, [probe => -Math.abs(probe.gradient)])};
+  return {
+    parts,
+    rows,
+    probes: sortBy(probes, [probe => -Math.abs(probe.gradient)]),
+  };
 }

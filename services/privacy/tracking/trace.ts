@@ -58,7 +58,6 @@ export type Trace = ContentState & {
   direction: Direction;
   /** `target.rects`, normalized to the template's box. */
   relativeRects: Rect[];
-
   /** A change outside this box cannot involve the content. */
   watchedBox: Rect;
   keyframes: Keyframe[];
@@ -94,6 +93,32 @@ function addKeyframe(trace: Trace, atMs: number, boxes: Rect[]): void {
   }
 }
 
+/** Returns the forward and the backward trace of `content`, which is at `placement` at `atMs`. */
+export function startTracesAt(
+  content: Pick<Trace, 'target' | 'template' | 'features' | 'relativeRects'>,
+  placement: Placement,
+  atMs: number,
+): [Trace, Trace] {
+  const startTrace = (direction: Direction): Trace => {
+    const trace: Trace = {
+      ...content,
+      direction,
+      placement,
+      matchedPlacement: placement,
+      watchedBox: getPlacedBox(content.template, placement),
+      velocity: AT_REST,
+      keyframes: [],
+      changedAtMs: atMs,
+      lostStepCount: 0,
+      isZooming: false,
+      isEnded: false,
+    };
+    addKeyframe(trace, atMs, getContentBoxes(trace));
+    return trace;
+  };
+  return [startTrace(1), startTrace(-1)];
+}
+
 /** Returns the forward and the backward trace of `target`, which `frame` shows. */
 export function startTraces(frame: Frame, target: Target): [Trace, Trace] {
   const uprightFrame = target.isSideways ? transposeFrame(frame) : frame;
@@ -102,29 +127,16 @@ export function startTraces(frame: Frame, target: Target): [Trace, Trace] {
     mapFromRegion(target.isSideways ? transposeRect(rect) : rect, frameBox),
   );
   const template = createTemplate(uprightFrame, boxes.reduce(unionRects));
-  const features = extractFeatures(template);
-  const placement = {x: template.box.x, y: template.box.y, zoomLevel: 0};
-  const startTrace = (direction: Direction): Trace => {
-    const trace: Trace = {
+  return startTracesAt(
+    {
       target,
-      direction,
       template,
-      features,
-      placement,
+      features: extractFeatures(template),
       relativeRects: boxes.map(box => mapToRegion(box, template.box)),
-      matchedPlacement: placement,
-      watchedBox: template.box,
-      velocity: AT_REST,
-      keyframes: [],
-      changedAtMs: frame.atMs,
-      lostStepCount: 0,
-      isZooming: false,
-      isEnded: false,
-    };
-    addKeyframe(trace, frame.atMs, getContentBoxes(trace));
-    return trace;
-  };
-  return [startTrace(1), startTrace(-1)];
+    },
+    {x: template.box.x, y: template.box.y, zoomLevel: 0},
+    frame.atMs,
+  );
 }
 
 /** Ends `trace` at `atMs`, and holds the last matched position for the padding. */

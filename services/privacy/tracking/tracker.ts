@@ -1,15 +1,19 @@
-import {sumBy} from 'es-toolkit';
-import type {Point, Rect, TimedRect} from '../../../models';
+import {compact, without} from 'es-toolkit';
+import type {Rect, TimedRect} from '../../../models';
 import type {ProjectJob} from '../../jobs/projectJob';
-import {expandRect, getArea, intersectRects} from '../../video/rects';
+import {getRotationAt} from '../../video/rotation';
 import {walkBackward} from './frameHistory';
 import type {FrameStep} from './frameSteps';
+import {areOverlapping, isCovered} from './rectOverlap';
+import {findReturnedPlacement, findScrollBounds} from './returnedContent';
+import type {Placement} from './template';
 import {
   advanceTrace,
   endTrace,
   getContentRects,
   getTraceEntries,
   startTraces,
+  startTracesAt,
   type Target,
   type Trace,
 } from './trace';
@@ -17,11 +21,8 @@ import {createTransition} from './transition';
 
 /** Most content is first seen within this many steps of its first frame. */
 const HISTORY_STEP_COUNT = 120;
-/** The shared area that separates the same position from the neighbouring line. */
-const MIN_OVERLAP_RATIO = 0.5;
-/** Separates a covered rect, with rounding error, from one that protrudes. */
-const MIN_COVERED_RATIO = 0.999;
-
+/** Bounds the work per sample: only the values that left the screen last are looked for again. */
+const MAX_DEPARTED_COUNT = 16;
 /** One continuous time on screen of one value. */
 export type Appearance<Sighting> = {
   sightings: Sighting[];
@@ -32,7 +33,7 @@ export type Appearance<Sighting> = {
 export type Tracker<Sighting> = {
   /** Follows every visible appearance into the next step. */
   advance(step: FrameStep): Promise<void>;
-  /** Assigns sightings on the current frame to appearances, and follows new ones back to their start. */
+  /** Assigns sightings on the current frame to appearances, finds earlier content that is back, and follows what is new to its start. */
   addSightings(sightings: Sighting[]): Promise<void>;
   isIdle(): boolean;
   /** Lets an idle tracker continue at a later frame. */
@@ -46,34 +47,9 @@ type Follower<Sighting> = {
   sighting: Sighting;
   /** Forward, the last sighting. Backward, the last sighting of another value at this position. */
   sightedAtMs: number;
+  /** The position of the content in the last sample that showed it. */
+  sampledPlacement: Placement;
 };
-
-function measureOverlap(first: Rect[], second: Rect[]): number {
-  return sumBy(first, rect =>
-    sumBy(second, other => getArea(intersectRects(rect, other))),
-  );
-}
-
-function areOverlapping(first: Rect[], second: Rect[]): boolean {
-  return (
-    measureOverlap(first, second) >=
-    MIN_OVERLAP_RATIO * Math.min(sumBy(first, getArea), sumBy(second, getArea))
-  );
-}
-
-/** Boxes of one text differ between readings, so `inner` may use half of the margin. */
-function isCovered(inner: Rect[], outer: Rect[], margin: Point): boolean {
-  return inner.every(rect =>
-    outer.some(
-      other =>
-        measureOverlap(
-          [rect],
-          [expandRect(other, margin.x / 2, margin.y / 2)],
-        ) >=
-        MIN_COVERED_RATIO * getArea(rect),
-    ),
-  );
-}
 
 export function createTracker<Sighting extends Target>(
   job: ProjectJob,
@@ -82,6 +58,8 @@ export function createTracker<Sighting extends Target>(
   const appearances: Appearance<Sighting>[] = [];
   let history: FrameStep[] = [];
   let followers: Follower<Sighting>[] = [];
+  let departedFollowers: Follower<Sighting>[] = [];
+  let sampledAtMs = 0;
 
   /** Stores the entries of the ended traces, and returns the others. */
   function collectEnded(
@@ -95,15 +73,19 @@ export function createTracker<Sighting extends Target>(
     return candidates.filter(({trace}) => !trace.isEnded);
   }
 
-  /** Returns the backward follower of `sighting`, unless a current trace already covers it. */
-  function assignSighting(sighting: Sighting): Follower<Sighting> | undefined {
-    const {frame} = history[history.length - 1];
-    const {rects, margin} = sighting;
-    const overlapping = followers.filter(
+  function listFollowersAt(rects: Rect[]): Follower<Sighting>[] {
+    return followers.filter(
       ({trace}) =>
         trace.lostStepCount === 0 &&
         areOverlapping(getContentRects(trace), rects),
     );
+  }
+
+  /** Returns the backward follower of `sighting`, unless a current trace already covers it. */
+  function assignSighting(sighting: Sighting): Follower<Sighting> | undefined {
+    const {frame} = history[history.length - 1];
+    const {rects, margin} = sighting;
+    const overlapping = listFollowersAt(rects);
     const sameValue = overlapping.filter(follower =>
       isSameValue(follower.sighting, sighting),
     );
@@ -137,21 +119,66 @@ export function createTracker<Sighting extends Target>(
       )
       .forEach(({trace}) => endTrace(trace, frame.atMs));
     const [forwardTrace, backwardTrace] = startTraces(frame, sighting);
-    followers = [
-      ...collectEnded(followers),
-      {trace: forwardTrace, appearance, sighting, sightedAtMs: frame.atMs},
-    ];
-    return {
-      trace: backwardTrace,
+    const follower = {
+      trace: forwardTrace,
       appearance,
       sighting,
+      sightedAtMs: frame.atMs,
+      sampledPlacement: forwardTrace.placement,
+    };
+    followers = [...collectEnded(followers), follower];
+    return {
+      ...follower,
+      trace: backwardTrace,
       sightedAtMs: predecessor?.sightedAtMs ?? 0,
     };
+  }
+
+  /** Starts an appearance when the content of `departed` shows again unread, and returns its backward follower. */
+  function resumeFollower(
+    departed: Follower<Sighting>,
+    scrollBounds: Rect | undefined,
+  ): Follower<Sighting> | undefined {
+    const {frame} = history[history.length - 1];
+    const {trace, sampledPlacement} = departed;
+    const placement = findReturnedPlacement(
+      trace,
+      sampledPlacement,
+      frame,
+      scrollBounds,
+    );
+    if (!placement) {
+      return undefined;
+    }
+    departedFollowers = without(departedFollowers, departed);
+    const [forwardTrace, backwardTrace] = startTracesAt(
+      trace,
+      placement,
+      frame.atMs,
+    );
+    const rects = getContentRects(forwardTrace);
+    if (listFollowersAt(rects).length > 0) {
+      return undefined;
+    }
+    const sighting = {...departed.sighting, atMs: frame.atMs, rects};
+    const follower: Follower<Sighting> = {
+      trace: forwardTrace,
+      appearance: {sightings: [sighting], entries: []},
+      sighting,
+      sightedAtMs: frame.atMs,
+      sampledPlacement: placement,
+    };
+    appearances.push(follower.appearance);
+    followers.push(follower);
+    return {...follower, trace: backwardTrace, sightedAtMs: 0};
   }
 
   async function followBackward(
     newFollowers: Follower<Sighting>[],
   ): Promise<void> {
+    if (newFollowers.length === 0) {
+      return;
+    }
     let remaining = newFollowers;
     await walkBackward(job, history, async transition => {
       for (const {trace, sightedAtMs} of remaining) {
@@ -179,21 +206,35 @@ export function createTracker<Sighting extends Target>(
           await advanceTrace(job, trace, transition);
           await job.yieldIfDue();
         }
+        departedFollowers = [
+          ...departedFollowers,
+          ...followers.filter(({trace}) => trace.isEnded),
+        ].slice(-MAX_DEPARTED_COUNT);
         followers = collectEnded(followers);
       }
     },
     async addSightings(sightings) {
-      const newFollowers: Follower<Sighting>[] = [];
+      const {atMs} = history[history.length - 1].frame;
+      const backwardFollowers: (Follower<Sighting> | undefined)[] = [];
       for (const sighting of sightings) {
-        const follower = assignSighting(sighting);
-        if (follower) {
-          newFollowers.push(follower);
-        }
+        backwardFollowers.push(assignSighting(sighting));
         await job.yieldIfDue();
       }
-      if (newFollowers.length > 0) {
-        await followBackward(newFollowers);
+      const scrollBounds = findScrollBounds(
+        history.filter(({frame}) => frame.atMs > sampledAtMs),
+        getRotationAt(job.project.orientationChanges, atMs) % 180 !== 0,
+      );
+      for (const departed of departedFollowers) {
+        backwardFollowers.push(resumeFollower(departed, scrollBounds));
+        await job.yieldIfDue();
       }
+      for (const follower of followers) {
+        if (follower.trace.lostStepCount === 0) {
+          follower.sampledPlacement = follower.trace.placement;
+        }
+      }
+      sampledAtMs = atMs;
+      await followBackward(compact(backwardFollowers));
     },
     isIdle: () => followers.length === 0,
     clearHistory() {
