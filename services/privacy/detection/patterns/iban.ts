@@ -9,7 +9,7 @@ const MAX_FORMATTED_LENGTH = 102;
 const MIN_DAMAGED_DIGIT_SHARE = 0.5;
 
 const IBAN_START =
-  /(?:\b|(?<=IBAN))[A-Za-z](?=(?: ?[A-Za-z]|[01])[ -]?(?:\d ?[\dOoIlZSB]|[OIlZSB]\d))/g;
+  /(?:\b|(?<=IBAN))[A-Za-z](?=(?: ?[A-Za-z]|[015])[ -]?(?:\d ?[\dOoIlZSB]|[OIlZSB]\d))/g;
 const GROUPED_CHARACTERS = /^[A-Za-z\d]+(?:[ \n,.-]{1,2}[A-Za-z\d]+)*/;
 const GROUP = /[A-Za-z\d]+/g;
 /** Capitals, and either groups or too few characters for a token. */
@@ -36,6 +36,7 @@ function readCountryCode(text: string): string {
     .slice(0, 2)
     .replace(/l(?=[A-Z])|(?<=[A-Z])[l1]/, 'I')
     .replace('0', 'O')
+    .replace('5', 'S')
     .toUpperCase();
 }
 
