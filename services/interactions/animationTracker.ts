@@ -41,14 +41,8 @@ export function createAnimationTracker(): AnimationTracker {
   let animations: ActiveArea[] = [];
 
   /** Returns true when `rect` belongs to an animation. */
-  function recordChange(
-    rect: Rect,
-    {atMs, viewport, motion}: FrameActivity,
-  ): boolean {
-    if (
-      (motion?.support ?? 0) > MAX_MOTION_SUPPORT ||
-      getArea(rect) > MAX_AREA_FRACTION * viewport.width * viewport.height
-    ) {
+  function recordChange(rect: Rect, {atMs, viewport}: FrameActivity): boolean {
+    if (getArea(rect) > MAX_AREA_FRACTION * viewport.width * viewport.height) {
       return false;
     }
     const marginRect = expandRect(rect, AREA_MARGIN_PX, AREA_MARGIN_PX);
@@ -82,6 +76,15 @@ export function createAnimationTracker(): AnimationTracker {
             ? MAX_DROPOUT_MS
             : MAX_ANIMATION_GAP_MS),
       );
+      if ((activity.motion?.support ?? 0) > MAX_MOTION_SUPPORT) {
+        // The rows of a slow scroll change in place too, and only some frames show that they move.
+        areas = areas.filter(
+          area =>
+            animations.includes(area) ||
+            !activity.patches.some(({rect}) => containsRect(area.rect, rect)),
+        );
+        return activity;
+      }
       activity.speckRects.forEach(rect => recordChange(rect, activity));
       return {
         ...activity,

@@ -1,4 +1,5 @@
 import type {Rect} from '../../models';
+import {CELL_SIZE_PX} from '../frames/cellGrid';
 import {unionRects} from '../video/rects';
 import {
   getChangedFraction,
@@ -61,15 +62,20 @@ function hasCaretEvidence(line: TextLine): boolean {
   return line.blinkCount + line.advanceCount >= MIN_EVIDENCE_COUNT;
 }
 
-function continuesLine({caretRect}: TextLine, {rect}: Patch): boolean {
+function continuesLine({caretRect}: TextLine, patch: Patch): boolean {
+  const {rect} = patch;
   const overlapPx =
     Math.min(rect.y + rect.h, caretRect.y + caretRect.h) -
     Math.max(rect.y, caretRect.y);
   const isAtCaret =
     rect.x + rect.w >= caretRect.x &&
     rect.x <= caretRect.x + caretRect.w + MAX_GLYPH_GAP_PX;
+  // A wide patch is rounded out to cells. A taller one includes the field's label or border.
+  const fitsLine = isGlyph(patch) || rect.h < caretRect.h + 2 * CELL_SIZE_PX;
   return (
-    overlapPx >= MIN_ROW_OVERLAP * Math.min(rect.h, caretRect.h) && isAtCaret
+    overlapPx >= MIN_ROW_OVERLAP * Math.min(rect.h, caretRect.h) &&
+    isAtCaret &&
+    fitsLine
   );
 }
 

@@ -97,7 +97,6 @@ export function describeBurst(
     viewport,
     startMs: firstFrame.atMs,
     endMs: lastFrame.atMs,
-
     bounds,
     peakFraction: Math.max(...activities.map(getChangedFraction)),
     isFaint: patches.every(patch => patch.isFaint),

@@ -16,7 +16,7 @@ export function findFocusedField(
   press: Press | undefined,
   translation: Translation | undefined,
 ): Rect | undefined {
-  const {patches, viewport} = activities[0];
+  const {patches, speckRects, viewport} = activities[0];
   const isKeyboardRising =
     translation &&
     translation.dy < 0 &&
@@ -37,8 +37,12 @@ export function findFocusedField(
     return undefined;
   }
   const isTouched = press?.isAlone && containsRect(field, press.rect);
-  const isHighlighted = patches.some(
-    ({rect}) =>
+  // The border or underline of a focused field can be thin enough to be a speck.
+  const isHighlighted = [
+    ...patches.map(patch => patch.rect),
+    ...speckRects,
+  ].some(
+    rect =>
       isControlSized(rect, viewport) && containsRect(rect, line.firstCaretRect),
   );
   if (isTouched || isHighlighted) {

@@ -66,8 +66,11 @@ export function areAdjacent(first: Rect, second: Rect): boolean {
 }
 
 function isSliver(patch: Patch): boolean {
+  const {w, h} = patch.rect;
   return (
-    patch.rect.h > MAX_CONTACT_ASPECT_RATIO * patch.rect.w && !isCaret(patch)
+    w <= MAX_TOUCH_SIZE_PX &&
+    h > MAX_CONTACT_ASPECT_RATIO * w &&
+    !isCaret(patch)
   );
 }
 

@@ -1,7 +1,7 @@
 import {compact, sumBy} from 'es-toolkit';
 import type {Rect} from '../../models';
 import type {Motion} from '../frames/motion';
-import {getArea, unionRects} from '../video/rects';
+import {unionRects} from '../video/rects';
 import {getBounds, getChangedArea, type FrameActivity} from './frameActivity';
 
 /** Separates a scroll from the longest animation of a keyboard or a sheet. */
@@ -12,7 +12,7 @@ const MIN_MOVING_SHARE = 0.7;
 const MIN_MEAN_SUPPORT = 0.5;
 /** Between consecutive frames. Separates acceleration from a false match. */
 const MAX_SPEED_RATIO = 6;
-/** Of the bounds of the whole translation. Separates a scroll view from a panel that is partly in view. */
+/** Of the length of the whole translation's bounds. Separates a scroll view from a panel that is partly in view. */
 const MIN_BOUNDS_RATIO = 0.5;
 /** Of the distance. Separates a scroll from a panel that slides in or out. */
 const MIN_FIXED_BOUNDS_SHARE = 0.85;
@@ -74,11 +74,8 @@ export function findTranslation(
   const movingFrames = activities.flatMap(toMovingFrames);
   const verticalFrames = movingFrames.filter(frame => frame.dy !== 0);
   const horizontalFrames = movingFrames.filter(frame => frame.dx !== 0);
-  const frames = dropOutliers(
-    sumArea(verticalFrames) >= sumArea(horizontalFrames)
-      ? verticalFrames
-      : horizontalFrames,
-  );
+  const isVertical = sumArea(verticalFrames) >= sumArea(horizontalFrames);
+  const frames = dropOutliers(isVertical ? verticalFrames : horizontalFrames);
   const distancePx = sumBy(frames, frame => frame.distancePx);
   if (
     sumArea(frames) <
@@ -90,8 +87,10 @@ export function findTranslation(
     return undefined;
   }
   const bounds = frames.map(frame => frame.bounds).reduce(unionRects);
+  // Across the axis, the bounds depend on the longest row in view.
+  const getLength = ({w, h}: Rect): number => (isVertical ? h : w);
   const fixedFrames = frames.filter(
-    frame => getArea(frame.bounds) >= MIN_BOUNDS_RATIO * getArea(bounds),
+    frame => getLength(frame.bounds) >= MIN_BOUNDS_RATIO * getLength(bounds),
   );
   return {
     dx: sumBy(frames, frame => frame.dx),

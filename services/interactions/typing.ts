@@ -1,4 +1,4 @@
-import {maxBy} from 'es-toolkit';
+import {clamp, maxBy} from 'es-toolkit';
 import type {Rect} from '../../models';
 import {getCenter} from '../video/rects';
 import {CONFIDENCE, type Action} from './action';
@@ -10,10 +10,19 @@ import {getChangedArea, getChangedFraction, isCaret} from './frameActivity';
 import {isBottomPanel} from './press';
 import {containsRect, type Viewport} from './viewport';
 
-/** Of the height. The highest and the lowest top edge of an on-screen keyboard. */
-const KEYBOARD_TOP_RANGE = {
-  portrait: {min: 0.55, max: 0.67},
-  landscape: {min: 0.35, max: 0.6},
+/** Distances from the top of the viewport, as fractions of its height. */
+type KeyboardZones = {
+  /** The highest key popup of a tall keyboard on a small screen. */
+  popupTop: number;
+  /** Separates the keys of any keyboard from the controls of a form. */
+  keyTop: number;
+  /** The top edge of the lowest keyboard. */
+  lowestTop: number;
+};
+
+const KEYBOARD_ZONES = {
+  portrait: {popupTop: 0.4, keyTop: 0.55, lowestTop: 0.67},
+  landscape: {popupTop: 0.2, keyTop: 0.35, lowestTop: 0.6},
 };
 /** Separate Shift before a character, and the release of a key after it, from a tap such as Done. */
 const MAX_MODIFIER_LEAD_MS = 1500;
@@ -25,19 +34,24 @@ const MAX_KEY_FRACTION = 0.15;
 /** Separates typing from a text that something else changed once. */
 const MIN_KEY_COUNT = 2;
 
-function getKeyboardTopRange({width, height}: Viewport): {
-  min: number;
-  max: number;
-} {
-  const {min, max} =
-    KEYBOARD_TOP_RANGE[width > height ? 'landscape' : 'portrait'];
-  return {min: min * height, max: Math.round(max * height)};
+function getKeyboardZones({width, height}: Viewport): KeyboardZones {
+  return KEYBOARD_ZONES[width > height ? 'landscape' : 'portrait'];
 }
 
-function isOnKeyboard(rect: Rect, line: TextLine, viewport: Viewport): boolean {
+function isInKeyboardZone(
+  rect: Rect,
+  line: TextLine,
+  viewport: Viewport,
+): boolean {
+  const topPx = getKeyboardZones(viewport).popupTop * viewport.height;
+  return getCenter(rect).y > Math.max(topPx, line.rect.y + line.rect.h);
+}
+
+/** A key and its popup change as one patch, of which only the bottom is on the keyboard. */
+function isKey(rect: Rect, line: TextLine, viewport: Viewport): boolean {
   return (
-    getCenter(rect).y >
-    Math.max(getKeyboardTopRange(viewport).min, line.rect.y + line.rect.h)
+    isInKeyboardZone(rect, line, viewport) &&
+    rect.y + rect.h > getKeyboardZones(viewport).keyTop * viewport.height
   );
 }
 
@@ -85,7 +99,6 @@ function isTypedInto(burst: Burst, line: TextLine): boolean {
   const {activities, firstFrame, lastFrame} = burst;
   const {viewport} = activities[0];
   const patches = activities[0].patches.filter(patch => !isCaret(patch));
-
   const exitMs = findExitMs(burst, line);
   if (
     line.startMs > lastFrame.atMs + MAX_KEY_DELAY_MS ||
@@ -95,9 +108,7 @@ function isTypedInto(burst: Burst, line: TextLine): boolean {
   ) {
     return false;
   }
-  const keyPatches = patches.filter(({rect}) =>
-    isOnKeyboard(rect, line, viewport),
-  );
+  const keyPatches = patches.filter(({rect}) => isKey(rect, line, viewport));
   const linePatches = patches.filter(({rect}) => containsRect(line.rect, rect));
   if (
     2 * getChangedArea([...keyPatches, ...linePatches]) <
@@ -120,20 +131,19 @@ function findKeyboardRect(
   line: TextLine,
 ): Rect | undefined {
   const {viewport} = activities[0];
+  const {width, height} = viewport;
+  const {popupTop, lowestTop} = getKeyboardZones(viewport);
   const keyTops = activities
     .flatMap(activity => activity.patches)
-    .filter(({rect}) => isOnKeyboard(rect, line, viewport))
+    .filter(({rect}) => isInKeyboardZone(rect, line, viewport))
     .map(({rect}) => rect.y);
   if (keyTops.length === 0) {
     return undefined;
   }
-  const {min, max} = getKeyboardTopRange(viewport);
-  const top = Math.max(
-    Math.min(max, ...keyTops),
-    Math.floor(min),
-    line.rect.y + line.rect.h,
+  const top = Math.floor(
+    clamp(Math.min(...keyTops), popupTop * height, lowestTop * height),
   );
-  return {x: 0, y: top, w: viewport.width, h: viewport.height - top};
+  return {x: 0, y: top, w: width, h: height - top};
 }
 
 /** Returns a text entry when `burst` consists of key presses that change one of `lines`. */

@@ -180,6 +180,19 @@ describe('scrolls and gestures', () => {
     },
   );
 
+  it('finds a scroll whose only wide row leaves the view', async () => {
+    const rows = range(20).map(index =>
+      createText(12, 50 + 24 * index, index === 0 ? 120 : 40, index + 1),
+    );
+
+    const interactions = await detectInFrames([
+      drawFrame(0, rows),
+      ...drawAnimation(1000, 20, step => moveShapes(rows, 0, -7 * step)),
+    ]);
+
+    expect(interactions).toMatchObject([{kind: 'scroll', direction: 'down'}]);
+  });
+
   it('finds a swipe in a carousel', async () => {
     const cards = range(4).map(index =>
       createText(0, 100 + 12 * index, 400, index + 1),

@@ -165,6 +165,29 @@ it('covers every key with keyboardRect', async () => {
   });
 });
 
+it('covers the key popups of a tall keyboard with keyboardRect', async () => {
+  const popupTopPx = 144;
+  const typing = range(4).flatMap(index => {
+    const shapes = [
+      ...FORM,
+      createValue(FIRST_FIELD, index + 1),
+      createCaret(FIRST_FIELD, index + 1),
+    ];
+    const keyWithPopup = createBox(
+      {x: 10 + 30 * index, y: popupTopPx, w: 16, h: 44},
+      LUMA.panel,
+    );
+    return [
+      drawFrame(2000 + 300 * index, [...shapes, keyWithPopup]),
+      drawFrame(2100 + 300 * index, shapes),
+    ];
+  });
+
+  const [{keyboardRect}] = await detectInFrames([...FOCUSED_FRAMES, ...typing]);
+
+  expect(keyboardRect?.y).toBeCloseTo(popupTopPx / FRAME_SIZE.height);
+});
+
 it.each([100, 200, 600])(
   'finds typing without visible keys, %i ms apart',
   async intervalMs => {
@@ -228,6 +251,29 @@ it('locates a tap that moves the focus in the field that gets it', async () => {
   const [tap] = await detectInFrames(frames);
 
   expect(tap.y * FRAME_SIZE.height).toBeCloseTo(106.5);
+});
+
+it('reports a move of the focus between underlined fields as a tap', async () => {
+  const createUnderline = ({x, y, w, h}: Rect) =>
+    createBox({x, y: y + h - 4, w, h: 1}, LUMA.ink);
+  const createLabel = ({x, y}: Rect) => createText(x + 3, y, 40, 2);
+  const refocusedForm = [...FILLED_FORM, createUnderline(SECOND_FIELD)];
+  const frames = [
+    drawFrame(0, [...FORM, createLabel(FIRST_FIELD)]),
+    ...drawBlinks(
+      500,
+      [...FORM, createLabel(FIRST_FIELD)],
+      createCaret(FIRST_FIELD, 0),
+    ),
+    ...drawTyping({background: [...FORM, createLabel(FIRST_FIELD)]}),
+    ...drawBlinks(4500, refocusedForm, createCaret(SECOND_FIELD, 0)),
+    drawFrame(6000, refocusedForm),
+  ];
+
+  expect(await detectInFrames(frames)).toMatchObject([
+    {kind: 'textEntry', endMs: 3500},
+    {kind: 'tap', atMs: 4500},
+  ]);
 });
 
 it('reports Done on the keyboard as a tap', async () => {
