@@ -79,6 +79,16 @@ describe('a visible press', () => {
     ).toBe('Tap the control next to “Freeze card”');
   });
 
+  it('words a tap on an arrow beside the title as going back', async () => {
+    expect(
+      await getFirstTitle(
+        {targetRect: {x: 0, y: 0.05, w: 0.14, h: 0.05}, isReturn: true},
+        [createLine('Billing', 0.13, 0.07)],
+        [createLine('Account', 0.04, 0.07)],
+      ),
+    ).toBe('Go back to “Account”');
+  });
+
   it('corrects a misread label from the title that it opens', async () => {
     expect(
       await getFirstTitle(
@@ -264,10 +274,26 @@ describe('text entry', () => {
     ],
     ['the placeholder', [createFieldText('Full name')]],
     ['the label above the field', [createLine('Full name', 0.05, 0.355)]],
+    [
+      'the label above a field with a placeholder',
+      [
+        createLine('Full name', 0.05, 0.355),
+        createFieldText('As on your card'),
+      ],
+    ],
   ])('takes %s', async (_, lines) => {
     expect(
       await getFirstTitle(TEXT_ENTRY, lines, [createFieldText('Maya Lind')]),
     ).toBe('Enter your details in “Full name”');
+  });
+
+  it('takes the placeholder of a composer, not the message above it', async () => {
+    expect(
+      await getFirstTitle(
+        {...TEXT_ENTRY, keyboardRect: {x: 0, y: 0.5, w: 1, h: 0.5}},
+        [createLine('See you soon', 0.05, 0.355), createFieldText('Message')],
+      ),
+    ).toBe('Enter your details in “Message”');
   });
 
   it('prefers the reading of a placeholder that the caret did not garble', () => {

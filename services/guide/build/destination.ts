@@ -1,4 +1,5 @@
 import {sortBy} from 'es-toolkit';
+import {distance} from 'fastest-levenshtein';
 import {getComparisonKey} from '../../privacy/detection';
 import {isOverlapping} from './layout';
 import {getCharacterWidth, type Phrase} from './phrases';
@@ -22,12 +23,24 @@ function isAlsoOn(screen: Screen, phrase: Phrase): boolean {
   );
 }
 
+/** A caret beside a placeholder is read as one more character, or changes the first. */
+function isGarbledByCaret(original: Phrase, reading: Phrase): boolean {
+  return (
+    isOverlapping(original.rect, reading.rect) &&
+    distance(
+      getComparisonKey(original.text),
+      getComparisonKey(reading.text),
+    ) === 1
+  );
+}
+
 function findDialogHeading(before: Screen, after: Screen): Phrase | undefined {
   const newPhrases = after.phrases.filter(
     phrase =>
       phrase.isLegible &&
       phrase.rect.y > TOP_BAR_BOTTOM &&
-      !isAlsoOn(before, phrase),
+      !isAlsoOn(before, phrase) &&
+      !before.phrases.some(other => isGarbledByCaret(other, phrase)),
   );
   const [heading, body] = sortBy(newPhrases, [({rect}) => rect.y]);
   // A body that was on the screen before has only moved.

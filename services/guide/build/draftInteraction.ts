@@ -75,7 +75,11 @@ export function draftInteraction(
   }
   return {
     ...draft,
-    action: {type: 'tap', target},
+    action: {
+      type: 'tap',
+      target,
+      returnTitle: isReturn && before.title ? nextTitle?.text : undefined,
+    },
     screenshotAtMs: atMs - 1,
     focusRect: rotateRect(target.rect, invertRotation(before.rotationDegrees)),
     nextScreenTitle: isReturn ? undefined : draft.nextScreenTitle,

@@ -1,10 +1,11 @@
 import {maxBy} from 'es-toolkit';
-import type {Interaction} from '../../../models';
+import type {Interaction, Rect} from '../../../models';
 import {containsPoint, getCenter} from '../../video/rects';
 import {rotateRect} from '../../video/rotation';
 import {getVerticalGap, isInSameRow} from './layout';
-import {getCharacterWidth} from './phrases';
+import {getCharacterWidth, type Phrase} from './phrases';
 import type {Screen} from './screens';
+import {TOP_BAR_BOTTOM} from './screenTitle';
 
 /** In characters. Separates a placeholder, which starts at the caret, from a value, which ends there. */
 const MAX_CARET_DISTANCE = 1.5;
@@ -13,11 +14,26 @@ const MAX_LABEL_GAP = 1.2;
 const MAX_LABEL_INDENT = 3;
 /** Separates a label from an earlier line of the field's text. */
 const MAX_LABEL_WORD_COUNT = 5;
+/** Of the height. Separates a composer, which is docked to the keyboard or the bottom edge, from a form field. */
+const MAX_COMPOSER_GAP = 0.1;
+
+/** The text above a search field is the top bar, and the text above a composer is a message. */
+function isFormLabel(
+  {rect}: Phrase,
+  field: Rect,
+  keyboardTop: number,
+): boolean {
+  const isComposer = keyboardTop - field.y - field.h <= MAX_COMPOSER_GAP;
+  return (
+    containsPoint(field, getCenter(rect)) ||
+    (!isComposer && rect.y + rect.h > TOP_BAR_BOTTOM)
+  );
+}
 
 /** Returns the name of the field that `textEntry` types into, from the screen before its first key. */
 export function findFieldLabel(
-  {x, y, targetRect}: Interaction,
-  {phrases, rotationDegrees, isQuotable}: Screen,
+  {x, y, targetRect, keyboardRect}: Interaction,
+  {phrases, title, rotationDegrees, isQuotable}: Screen,
 ): string | undefined {
   if (!targetRect) {
     return undefined;
@@ -45,10 +61,14 @@ export function findFieldLabel(
     ),
     ({rect}) => rect.y,
   );
-  const isInsideField =
-    labelAbove && containsPoint(field, getCenter(labelAbove.rect));
-  const candidates = isInsideField
-    ? [labelAbove, placeholder]
-    : [placeholder, labelAbove];
+  const keyboardTop = keyboardRect
+    ? rotateRect(keyboardRect, rotationDegrees).y
+    : 1;
+  const candidates =
+    labelAbove &&
+    labelAbove !== title &&
+    isFormLabel(labelAbove, field, keyboardTop)
+      ? [labelAbove, placeholder]
+      : [placeholder, labelAbove];
   return candidates.find(phrase => phrase && isQuotable(phrase))?.text;
 }

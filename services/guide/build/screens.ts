@@ -7,6 +7,7 @@ import type {
 } from '../../../models';
 import {getComparisonKey} from '../../privacy/detection';
 import {getMaskRectsAt} from '../../privacy/review/maskRegions';
+import {containsPoint, getCenter} from '../../video/rects';
 import {getRotationAt, rotateRect} from '../../video/rotation';
 import {containsTime} from '../../video/timeRanges';
 import {isInSameRow, isOverlapping} from './layout';
@@ -61,7 +62,7 @@ export function createScreenReader({
         containsTime(mask, timeMs) &&
         getComparisonKey(mask.matchedText).includes(getComparisonKey(text)) &&
         getMaskRectsAt(mask, timeMs).some(maskRect =>
-          isOverlapping(rotateRect(maskRect, rotationDegrees), rect),
+          containsPoint(rotateRect(maskRect, rotationDegrees), getCenter(rect)),
         ),
     );
   }

@@ -3,7 +3,12 @@ import type {TapTarget} from './tapTarget';
 
 /** What a step tells the reader to do, before it is put into words. */
 export type StepAction =
-  | {type: 'tap'; target: TapTarget}
+  | {
+      type: 'tap';
+      target: TapTarget;
+      /** The title of the earlier screen that the tap returns to. */
+      returnTitle?: string;
+    }
   | {type: 'textEntry'; label?: string}
   | {type: 'scroll'; direction: ScrollDirection; label?: string}
   | {type: 'open' | 'back' | 'rotate' | 'result' | 'view'};

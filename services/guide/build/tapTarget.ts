@@ -138,7 +138,7 @@ function isCaption({rect}: Phrase, pressRect: Rect): boolean {
 /** Names the control under a visible press. `nextTitle` is the title of the screen that it opens. */
 export function findPressedTarget(
   pressRect: Rect,
-  {phrases, isQuotable}: Screen,
+  {phrases, title, isQuotable}: Screen,
   nextTitle: Phrase | undefined,
 ): TapTarget {
   const controlRect = fitToControl(pressRect);
@@ -167,7 +167,12 @@ export function findPressedTarget(
   const phrase =
     selectMainPhrase(contained) ??
     selectMainPhrase(
-      phrases.filter(candidate => isTouched(candidate, pressRect)),
+      // A touch beside the title is on Back or on a menu button.
+      phrases.filter(candidate =>
+        candidate === title
+          ? containsPoint(addPadding(candidate.rect), getCenter(pressRect))
+          : isTouched(candidate, pressRect),
+      ),
     ) ??
     (isRow
       ? neighbor

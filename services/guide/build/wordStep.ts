@@ -66,6 +66,7 @@ function toSentence(
 function wordTap(
   draft: StepDraft,
   tapTarget: TapTarget,
+  returnTitle: string | undefined,
   t: TFunction,
 ): StepText {
   const {screenTitle, nextScreenTitle} = draft;
@@ -81,6 +82,12 @@ function wordTap(
     draft,
     t,
   );
+  if (!name && returnTitle) {
+    return {
+      title: t('steps.backTo', {screen: quoteLabel(returnTitle, t)}),
+      instruction,
+    };
+  }
   if (!nextScreenTitle || nextScreenTitle === tapTarget.label) {
     return {title: upperFirst(clause), instruction};
   }
@@ -100,7 +107,7 @@ export function wordStep(draft: StepDraft, t: TFunction): StepText {
   const nextScreen = quoteIfKnown(draft.nextScreenTitle);
   switch (action.type) {
     case 'tap':
-      return wordTap(draft, action.target, t);
+      return wordTap(draft, action.target, action.returnTitle, t);
     case 'textEntry': {
       const label = quoteIfKnown(action.label);
       return {
