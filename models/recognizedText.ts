@@ -1,26 +1,16 @@
-import {z} from 'zod';
-import {rectSchema} from './geometry';
-import {timeMsSchema, timeRangeSchema} from './timeRange';
+import type {Rect} from './geometry';
+import type {TimeRange} from './timeRange';
 
-const recognizedWordSchema = z.object({text: z.string(), rect: rectSchema});
+export type RecognizedWord = {text: string; rect: Rect};
 
-export type RecognizedWord = z.infer<typeof recognizedWordSchema>;
-
-const recognizedLineSchema = z.object({
+export type RecognizedLine = {
   /** `words` joined with single spaces. */
-  text: z.string(),
-  rect: rectSchema,
+  text: string;
+  rect: Rect;
   /** 0–1. */
-  confidence: z.number(),
-  words: z.array(recognizedWordSchema),
-});
-
-export type RecognizedLine = z.infer<typeof recognizedLineSchema>;
-
-export const textSampleSchema = timeRangeSchema.extend({
-  atMs: timeMsSchema,
-  lines: z.array(recognizedLineSchema),
-});
+  confidence: number;
+  words: RecognizedWord[];
+};
 
 /** All text of the frame at `atMs`. The screen shows it at the same position throughout the range. */
-export type TextSample = z.infer<typeof textSampleSchema>;
+export type TextSample = TimeRange & {atMs: number; lines: RecognizedLine[]};

@@ -21,7 +21,7 @@ import {
 import {probeVideo} from './probeVideo';
 
 /** Page segmentation mode 11 finds sparse text, as on an app screen. */
-export const TESSERACT_ARGUMENTS = ['--psm', '11', 'tsv'];
+const TESSERACT_ARGUMENTS = ['--psm', '11', 'tsv'];
 
 /** OpenMP threads make Tesseract slower on images of this size. */
 export const TESSERACT_ENVIRONMENT = {OMP_THREAD_LIMIT: '1'};

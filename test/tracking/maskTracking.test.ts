@@ -5,7 +5,7 @@ import {createTestContext} from '../support/jobs';
 import {createCarousel, createList, EMAIL, TITLE} from './scenes';
 import {
   createSyntheticVideo,
-  interpolate,
+  interpolateValue,
   scanVideo,
   type Scene,
 } from './syntheticVideo';
@@ -14,28 +14,28 @@ const DURATION_MS = 3000;
 
 const SCENES: Record<string, Scene> = {
   'a slow scroll': timeMs =>
-    createList(interpolate(timeMs, [500, 2000], [0, 31]), {4: EMAIL}),
+    createList(interpolateValue(timeMs, [500, 2000], [0, 31]), {4: EMAIL}),
   'a scroll under the header': timeMs =>
-    createList(interpolate(timeMs, [500, 1500], [0, 70]), {1: EMAIL}),
+    createList(interpolateValue(timeMs, [500, 1500], [0, 70]), {1: EMAIL}),
   'a scroll that stops with half of it clipped': timeMs =>
-    createList(interpolate(timeMs, [500, 1000], [0, 36.4]), {1: EMAIL}),
+    createList(interpolateValue(timeMs, [500, 1000], [0, 36.4]), {1: EMAIL}),
   'a fling that passes it': timeMs =>
-    createList(interpolate(timeMs, [1000, 1700], [0, 790]), {20: EMAIL}),
+    createList(interpolateValue(timeMs, [1000, 1700], [0, 790]), {20: EMAIL}),
   'a fling of a third of the list per frame': timeMs =>
-    createList(interpolate(timeMs, [1000, 1300], [0, 790]), {12: EMAIL}),
+    createList(interpolateValue(timeMs, [1000, 1300], [0, 790]), {12: EMAIL}),
   'a scroll that reveals it and turns back': timeMs =>
     createList(
-      interpolate(timeMs, [1000, 1300], [0, 85]) -
-        interpolate(timeMs, [1300, 1600], [0, 85]),
+      interpolateValue(timeMs, [1000, 1300], [0, 85]) -
+        interpolateValue(timeMs, [1300, 1600], [0, 85]),
       {11: EMAIL},
     ),
   'a push that reveals it': timeMs =>
     createList(0, {4: EMAIL}).map(item => ({
       ...item,
-      x: item.x + interpolate(timeMs, [1000, 1330], [144, 0]),
+      x: item.x + interpolateValue(timeMs, [1000, 1330], [144, 0]),
     })),
   'a push that covers it': timeMs => {
-    const edgeX = interpolate(timeMs, [1000, 1400], [144, 0]);
+    const edgeX = interpolateValue(timeMs, [1000, 1400], [144, 0]);
     return [
       ...createList(0, {4: EMAIL}).map(item => ({
         ...item,
@@ -46,9 +46,11 @@ const SCENES: Record<string, Scene> = {
     ];
   },
   'a carousel that passes it': timeMs =>
-    createCarousel(interpolate(timeMs, [1000, 1800], [0, 450]), {13: EMAIL}),
+    createCarousel(interpolateValue(timeMs, [1000, 1800], [0, 450]), {
+      13: EMAIL,
+    }),
   'a slow carousel that passes it': timeMs =>
-    createCarousel(interpolate(timeMs, [0, 3000], [0, 180]), {9: EMAIL}),
+    createCarousel(interpolateValue(timeMs, [0, 3000], [0, 180]), {9: EMAIL}),
   'a jump without animation': timeMs => [
     TITLE,
     {text: EMAIL, x: 20, y: timeMs < 1500 ? 200 : 117},
@@ -59,7 +61,7 @@ const SCENES: Record<string, Scene> = {
       text: EMAIL,
       x: 20,
       y: 100,
-      opacity: interpolate(timeMs, [800, 1800], [0, 1]),
+      opacity: interpolateValue(timeMs, [800, 1800], [0, 1]),
     },
   ],
   'a banner that slides in and out': timeMs => [
@@ -67,16 +69,16 @@ const SCENES: Record<string, Scene> = {
       text: EMAIL,
       x: 40,
       y:
-        interpolate(timeMs, [1000, 1200], [-10, 25]) -
-        interpolate(timeMs, [1600, 1800], [0, 35]),
+        interpolateValue(timeMs, [1000, 1200], [-10, 25]) -
+        interpolateValue(timeMs, [1600, 1800], [0, 35]),
     },
   ],
   'a banner during a scroll': timeMs => [
-    ...createList(interpolate(timeMs, [300, 2800], [0, 150]), {}),
+    ...createList(interpolateValue(timeMs, [300, 2800], [0, 150]), {}),
     ...(timeMs >= 1000 && timeMs < 1500 ? [{text: EMAIL, x: 40, y: 28}] : []),
   ],
   'an app that zooms into its icon': timeMs => {
-    const scale = interpolate(timeMs, [1500, 1700], [1, 0.5]);
+    const scale = interpolateValue(timeMs, [1500, 1700], [1, 0.5]);
     const items = timeMs < 1700 ? createList(0, {4: EMAIL}) : [];
     const backgroundItems = items.flatMap(item =>
       [6, 12, 18].map(offset => ({
@@ -163,7 +165,7 @@ describe('a suggestion', () => {
 
   it('does not pass to a similar number when its own scrolls away', async () => {
     const {job} = await createSyntheticVideo(DURATION_MS, timeMs =>
-      createList(interpolate(timeMs, [500, 1000], [0, 70]), {
+      createList(interpolateValue(timeMs, [500, 1000], [0, 70]), {
         1: '(312) 555-0110',
         5: '(312) 555-0118',
       }),
@@ -198,8 +200,8 @@ describe('a suggestion', () => {
         DURATION_MS,
         timeMs =>
           createList(
-            interpolate(timeMs, [300, 800], [0, 100]) -
-              interpolate(timeMs, [1800, 2300], [0, 64.5]),
+            interpolateValue(timeMs, [300, 800], [0, 100]) -
+              interpolateValue(timeMs, [1800, 2300], [0, 64.5]),
             {1: EMAIL},
           ),
         {orientationChanges: [{atMs: 0, rotationDegrees}]},
@@ -215,7 +217,9 @@ describe('a suggestion', () => {
     const video = await createSyntheticVideo(DURATION_MS, timeMs =>
       timeMs >= 1400 && timeMs < 2200
         ? createList(490, {})
-        : createList(interpolate(timeMs, [300, 800], [0, 35.5]), {1: EMAIL}),
+        : createList(interpolateValue(timeMs, [300, 800], [0, 35.5]), {
+            1: EMAIL,
+          }),
     );
 
     const {masks} = await scanVideo(video.job);

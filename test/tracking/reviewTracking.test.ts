@@ -5,7 +5,7 @@ import {createMask} from '../support/records';
 import {createList} from './scenes';
 import {
   createSyntheticVideo,
-  interpolate,
+  interpolateValue,
   scanVideo,
   SCREEN_SIZE,
   type Scene,
@@ -18,8 +18,8 @@ const DURATION_MS = 20000;
 const showName: Scene = timeMs =>
   timeMs >= 2000 && timeMs < 18000
     ? createList(
-        interpolate(timeMs, [3800, 4300], [0, 40]) +
-          interpolate(timeMs, [15000, 15500], [0, 30]),
+        interpolateValue(timeMs, [3800, 4300], [0, 40]) +
+          interpolateValue(timeMs, [15000, 15500], [0, 30]),
         {5: NAME},
       )
     : createList(490, {});

@@ -50,7 +50,7 @@ export type SceneText = {
 export type Scene = (timeMs: number) => SceneText[];
 
 /** Moves from `from` to `to` between `startMs` and `endMs`. */
-export function interpolate(
+export function interpolateValue(
   timeMs: number,
   [startMs, endMs]: number[],
   [from, to]: number[],

@@ -7,7 +7,7 @@ import {
 import {createList, EMAIL, getLabel, TITLE} from './scenes';
 import {
   createSyntheticVideo,
-  interpolate,
+  interpolateValue,
   scanVideo,
   type Scene,
 } from './syntheticVideo';
@@ -137,7 +137,7 @@ describe('recognition', () => {
 
   it('makes no call during a short scroll', async () => {
     const video = await createSyntheticVideo(4000, timeMs =>
-      createList(interpolate(timeMs, [500, 3000], [0, 100]), {}),
+      createList(interpolateValue(timeMs, [500, 3000], [0, 100]), {}),
     );
 
     await scanVideo(video.job);

@@ -52,7 +52,7 @@ export type SampleReader = {
   /** Resolves once recognition is queued. Requests must arrive one at a time, in time order. */
   startReading(request: SampleRequest): Promise<Pick<Reading, 'lines'>>;
   /** Drops the calls that have not started. */
-  close(): void;
+  closeReader(): void;
 };
 
 function findNewTextBand(
@@ -216,7 +216,7 @@ export function createSampleReader(job: ProjectJob): SampleReader {
       );
       return {lines};
     },
-    close() {
+    closeReader() {
       isClosed = true;
     },
   };

@@ -32,7 +32,7 @@ export type SampleRequest = {
 export type SampleScheduler = {
   /** Takes each frame that passed the noise filter. */
   addFrame(frame: Frame, change: FrameChange): SampleRequest[];
-  finish(): SampleRequest[];
+  finishSchedule(): SampleRequest[];
 };
 
 type Screen = Omit<SampleRequest, 'range'>;
@@ -180,7 +180,7 @@ export function createSampleScheduler({
         (hasRedrawnText(previous, grid) || hasRedrawnText(current, grid));
       const isDue = isSampleDue(previous, change, atMs, isTextChange);
       if (isDue) {
-        scrollMeter.reset();
+        scrollMeter.resetDistance();
       }
       const scrolledScreens = isTextChange
         ? scrollMeter.addChange(change, screen, isSideways)
@@ -199,7 +199,7 @@ export function createSampleScheduler({
       grid.changedIndices.forEach(index => (cellChangeTimesMs[index] = atMs));
       return requests;
     },
-    finish: () =>
+    finishSchedule: () =>
       createRequests(
         current
           ? [

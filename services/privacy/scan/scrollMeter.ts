@@ -4,7 +4,7 @@ import {toPixelRect, unionRects} from '../../video/rects';
 
 /** Separates a scroll from a transition that also moves some content. */
 const MIN_SCROLL_SUPPORT = 0.4;
-/** Per step. At this speed so much content enters and leaves that a scroll has little support. */
+/** Per update. At this speed so much content enters and leaves that a scroll has little support. */
 const MIN_FLING_SPEED_PX = 48;
 const MIN_FLING_SUPPORT = 0.3;
 /** Separates the true shift of a list from one that is off by whole rows. */
@@ -26,7 +26,7 @@ export type ScrollMeter<Screen> = {
   /** Adds the `change` that replaces `screen`, and returns the screens whose text would go unread. */
   addChange(change: FrameChange, screen: Screen, isSideways: boolean): Screen[];
   hasRevealedContent(): boolean;
-  reset(): void;
+  resetDistance(): void;
 };
 
 export function getScrollMotion({motions}: FrameChange): Motion | undefined {
@@ -43,7 +43,7 @@ export function createScrollMeter<
   let checkpoints: Screen[] = [];
   let flingMotion: Motion | undefined;
 
-  function reset(): void {
+  function resetDistance(): void {
     viewportPx = 0;
     distancePx = 0;
     checkpointPx = 0;
@@ -72,7 +72,7 @@ export function createScrollMeter<
     Math.abs(distancePx) >= MIN_REVEAL_DISTANCE_PX;
 
   return {
-    reset,
+    resetDistance,
     hasRevealedContent,
     addChange(change, screen, isSideways) {
       const motion = estimateMotion(change, isSideways);
@@ -85,7 +85,7 @@ export function createScrollMeter<
         shiftPx * distancePx < 0 &&
         hasRevealedContent();
       if (isReversal || isVertical !== (motion.dx === 0)) {
-        reset();
+        resetDistance();
         isVertical = motion.dx === 0;
       }
       const {w, h} = toPixelRect(

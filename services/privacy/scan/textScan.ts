@@ -11,7 +11,7 @@ import type {Frame, ProgressListener} from '../../interfaces';
 import {throwIfAborted} from '../../jobs/cancellation';
 import type {ProjectJob} from '../../jobs/projectJob';
 import {snapToFrame} from '../../video/clock';
-import {createNoiseFilter, type FrameStep} from '../tracking/frameSteps';
+import {createNoiseFilter, type FrameUpdate} from '../tracking/frameUpdates';
 import {createTracker} from '../tracking/tracker';
 import {buildMasks} from './buildMasks';
 import {coverTypedValues} from './coverTyping';
@@ -25,10 +25,10 @@ import {createSampleReader} from './sampleReader';
 import {createSampleScheduler, type SampleRequest} from './sampleScheduler';
 import {isSameTrackedValue} from './valueVariants';
 
-/** Tracking stays this many steps behind, because the scheduler can still request those frames. */
-const MIN_QUEUED_STEP_COUNT = 40;
-/** Bounds memory: the frame pass waits for OCR when it is this many steps ahead. */
-const MAX_QUEUED_STEP_COUNT = 180;
+/** Tracking stays this many updates behind, because the scheduler can still request those frames. */
+const MIN_QUEUED_UPDATE_COUNT = 40;
+/** Bounds memory: the frame pass waits for OCR when it is this many updates ahead. */
+const MAX_QUEUED_UPDATE_COUNT = 180;
 
 export type TextScanResult = {samples: TextSample[]; masks: Mask[]};
 
@@ -60,7 +60,7 @@ export function startTextScan(job: ProjectJob): TextScan {
     createPatternFinder({language: project.language}),
     ...project.customTerms.map(createTermFinder),
   ];
-  const queuedSteps: FrameStep[] = [];
+  const queuedUpdates: FrameUpdate[] = [];
   const pendingSamples = new Map<Frame, PendingSample>();
   const readSamples: {
     range: TimeRange;
@@ -77,18 +77,18 @@ export function startTextScan(job: ProjectJob): TextScan {
     for (const request of requests) {
       const {lines} = await reader.startReading(request);
       const sample = {request, lines, isSettled: false};
-      // `trackNextStep` rethrows a rejection; until then it must count as handled.
+      // `trackNextUpdate` rethrows a rejection; until then it must count as handled.
       lines.catch(noop).then(() => (sample.isSettled = true));
       pendingSamples.set(request.textCells.frame, sample);
     }
   }
 
-  async function trackNextStep(): Promise<void> {
-    const [step] = queuedSteps.splice(0, 1);
-    await tracker.advance(step);
-    const pendingSample = pendingSamples.get(step.frame);
+  async function trackNextUpdate(): Promise<void> {
+    const [update] = queuedUpdates.splice(0, 1);
+    await tracker.advanceTraces(update);
+    const pendingSample = pendingSamples.get(update.frame);
     if (pendingSample) {
-      pendingSamples.delete(step.frame);
+      pendingSamples.delete(update.frame);
       await Promise.race([pendingSample.lines, abortion]);
       throwIfAborted(signal);
       const {range, lastShownMs} = pendingSample.request;
@@ -99,16 +99,16 @@ export function startTextScan(job: ProjectJob): TextScan {
       };
       readSamples.push(sample);
       await tracker.addSightings(
-        await findSightings(job, sample, finders, step.frame),
+        await findSightings(job, sample, finders, update.frame),
       );
     }
   }
 
-  function isNextStepDue(): boolean {
+  function isNextUpdateDue(): boolean {
     return (
-      queuedSteps.length > MAX_QUEUED_STEP_COUNT ||
-      (queuedSteps.length > MIN_QUEUED_STEP_COUNT &&
-        pendingSamples.get(queuedSteps[0].frame)?.isSettled !== false)
+      queuedUpdates.length > MAX_QUEUED_UPDATE_COUNT ||
+      (queuedUpdates.length > MIN_QUEUED_UPDATE_COUNT &&
+        pendingSamples.get(queuedUpdates[0].frame)?.isSettled !== false)
     );
   }
 
@@ -117,27 +117,27 @@ export function startTextScan(job: ProjectJob): TextScan {
       await job.yieldIfDue();
       const change = filterNoise(frame, frameChange);
       if (change) {
-        queuedSteps.push({
+        queuedUpdates.push({
           frame,
           changedRects: change.changedRects,
           motions: change.motions,
         });
         await startReadings(scheduler.addFrame(frame, change));
       }
-      while (isNextStepDue()) {
-        await trackNextStep();
+      while (isNextUpdateDue()) {
+        await trackNextUpdate();
       }
     },
     async finishScan(interactions, onProgress) {
-      await startReadings(scheduler.finish());
-      const stepCount = queuedSteps.length;
-      while (queuedSteps.length > 0) {
-        onProgress(1 - queuedSteps.length / stepCount);
-        await trackNextStep();
+      await startReadings(scheduler.finishSchedule());
+      const updateCount = queuedUpdates.length;
+      while (queuedUpdates.length > 0) {
+        onProgress(1 - queuedUpdates.length / updateCount);
+        await trackNextUpdate();
       }
       const masks = await coverTypedValues(
         job,
-        await buildMasks(job, tracker.finish()),
+        await buildMasks(job, tracker.finishTracking()),
         interactions,
       );
       onProgress(1);
@@ -151,7 +151,7 @@ export function startTextScan(job: ProjectJob): TextScan {
       };
     },
     async closeScan() {
-      reader.close();
+      reader.closeReader();
       signal.removeEventListener('abort', handleAbort);
     },
   };

@@ -23,7 +23,7 @@ const MAIN_SHIFT_BONUS = 0.1;
 const PHASE_SCORE_RANGE = 0.08;
 /** Separates the error of a prediction from a different position. */
 const POSITION_TOLERANCE_PX = 2;
-/** In pixels per step. Separates moving content from the rounding of a position. */
+/** In pixels per update. Separates moving content from the rounding of a position. */
 const MIN_SPEED = 0.75;
 /** Separates the shift that a zoom about the frame's centre causes from a slide. */
 const MAX_SHIFT_PER_ZOOM_LEVEL_PX = 3;

@@ -10,10 +10,10 @@ import {
 } from './template';
 import type {Transition} from './transition';
 
-/** How much faster than in the previous step an eased animation can move. */
+/** How much faster than in the previous update an eased animation can move. */
 const MAX_ACCELERATION_RATIO = 2;
-/** How many levels a fading dialog or screen can zoom in one step. */
-const ZOOM_LEVELS_PER_STEP = 3;
+/** How many levels a fading dialog or screen can zoom in one update. */
+const ZOOM_LEVELS_PER_UPDATE = 3;
 const MAX_ZOOM_LEVEL_COUNT = 6;
 
 /** The position error of a weak match or an estimate: a constant, and a fraction of the speed. */
@@ -69,10 +69,10 @@ function estimateVerticalCover(
 function estimateRestingCover(
   {template, placement}: ContentState,
   {shifts, to}: Transition,
-  lostStepCount: number,
+  lostUpdateCount: number,
 ): CoverEstimate {
   const levelCount = Math.min(
-    ZOOM_LEVELS_PER_STEP * lostStepCount,
+    ZOOM_LEVELS_PER_UPDATE * lostUpdateCount,
     MAX_ZOOM_LEVEL_COUNT,
   );
   const frameCenter = {x: to.width / 2, y: to.height / 2};
@@ -89,15 +89,15 @@ function estimateRestingCover(
   return {placement, boxes: [zoomedBox, ...shiftedBoxes]};
 }
 
-/** Returns the area that content may sweep in the `lostStepCount`th step without a match. */
+/** Returns the area that content may sweep in the `lostUpdateCount`th update without a match. */
 export function estimateCover(
   state: ContentState,
   transition: Transition,
-  lostStepCount: number,
+  lostUpdateCount: number,
 ): CoverEstimate {
   const {template, placement, velocity} = state;
   if (!isSliding(velocity)) {
-    return estimateRestingCover(state, transition, lostStepCount);
+    return estimateRestingCover(state, transition, lostUpdateCount);
   }
   if (Math.abs(velocity.y) > Math.abs(velocity.x)) {
     return estimateVerticalCover(state, transition);

@@ -4,29 +4,29 @@ import {CELL_SIZE_PX} from '../../frames/cellGrid';
 import type {Frame} from '../../interfaces';
 import {getCenter, toPixelRect, unionRects} from '../../video/rects';
 import {compareTemplate, type Match} from './compareTemplate';
-import type {FrameStep} from './frameSteps';
+import type {FrameUpdate} from './frameUpdates';
 import {PART_SCORE} from './locateContent';
 import type {Placement} from './template';
 import type {Trace} from './trace';
 import {transposeFrame, transposeRect} from './transition';
 
-/** The last steps of a scroll move less than a pixel, and can leave a clipped line unchanged. */
-const MEASURED_STEP_COUNT = 8;
+/** The last updates of a scroll move less than a pixel, and can leave a clipped line unchanged. */
+const MEASURED_UPDATE_COUNT = 8;
 /** Separates a strip of a line that identifies it from one that matches other text by chance. */
 const STRIP_ROW_COUNT = 3;
 /** Separates the same content, even under a scrim, from other text that correlates with it. */
 const CONTRAST_RANGE = {min: 0.4, max: 1.5};
 
-/** Returns the normalized bounds of the last view that `steps` scroll across its lines. */
+/** Returns the normalized bounds of the last view that `updates` scroll across its lines. */
 export function findScrollBounds(
-  steps: FrameStep[],
+  updates: FrameUpdate[],
   isSideways: boolean,
 ): Rect | undefined {
   const axis = isSideways ? 'dx' : 'dy';
-  const rects = steps
+  const rects = updates
     .filter(({motions}) => motions.length > 0 && motions[0][axis] !== 0)
-    .slice(-MEASURED_STEP_COUNT)
-    .flatMap(step => step.changedRects);
+    .slice(-MEASURED_UPDATE_COUNT)
+    .flatMap(update => update.changedRects);
   return rects.length > 0 ? rects.reduce(unionRects) : undefined;
 }
 

@@ -32,12 +32,12 @@ import {estimateZoomCover, isZoomSuspected} from './zoomCover';
 
 /** Added before the first and after the last frame that shows the content. */
 export const TIME_PADDING_MS = 250;
-/** Separates the steps of one animation from a screen at rest. */
+/** Separates the updates of one animation from a screen at rest. */
 const MAX_ANIMATION_GAP_MS = 200;
 /** Separates the rest of a transition from an animation that continues without the content. */
-const MAX_LOST_STEP_COUNT = 12;
+const MAX_LOST_UPDATE_COUNT = 12;
 /** The same for a push or a back swipe, in which a few unmatched characters can show for long. */
-const MAX_LOST_PUSH_STEP_COUNT = 36;
+const MAX_LOST_PUSH_UPDATE_COUNT = 36;
 const AT_REST: Placement = {x: 0, y: 0, zoomLevel: 0};
 
 /** Content to follow. Coordinates are normalized. */
@@ -62,8 +62,8 @@ export type Trace = ContentState & {
   watchedBox: Rect;
   keyframes: Keyframe[];
   changedAtMs: number;
-  lostStepCount: number;
-  /** Decided at the step in which the content was lost. */
+  lostUpdateCount: number;
+  /** Decided at the update in which the content was lost. */
   isZooming: boolean;
   isEnded: boolean;
 };
@@ -109,7 +109,7 @@ export function startTracesAt(
       velocity: AT_REST,
       keyframes: [],
       changedAtMs: atMs,
-      lostStepCount: 0,
+      lostUpdateCount: 0,
       isZooming: false,
       isEnded: false,
     };
@@ -142,7 +142,7 @@ export function startTraces(frame: Frame, target: Target): [Trace, Trace] {
 /** Ends `trace` at `atMs`, and holds the last matched position for the padding. */
 export function endTrace(trace: Trace, atMs: number): void {
   // Content that is lost when its surroundings come to rest has left the screen.
-  const lastMs = trace.lostStepCount > 0 ? trace.changedAtMs : atMs;
+  const lastMs = trace.lostUpdateCount > 0 ? trace.changedAtMs : atMs;
   addKeyframe(trace, lastMs, getContentBoxes(trace));
   addKeyframe(trace, lastMs + trace.direction * TIME_PADDING_MS, []);
   trace.isEnded = true;
@@ -161,7 +161,7 @@ function followMatch(
   moveTrace(trace, placement);
   trace.matchedPlacement = placement;
   trace.watchedBox = getPlacedBox(trace.template, placement);
-  trace.lostStepCount = 0;
+  trace.lostUpdateCount = 0;
   const boxes = getContentBoxes(trace);
   addKeyframe(
     trace,
@@ -171,17 +171,17 @@ function followMatch(
 }
 
 function followEstimate(trace: Trace, transition: Transition): void {
-  if (trace.lostStepCount === 0) {
+  if (trace.lostUpdateCount === 0) {
     trace.isZooming = isZoomSuspected(trace, transition);
   }
-  trace.lostStepCount++;
+  trace.lostUpdateCount++;
   const {placement, boxes} = estimateCover(
     trace,
     transition,
-    trace.lostStepCount,
+    trace.lostUpdateCount,
   );
   const zoomBox = trace.isZooming
-    ? estimateZoomCover(trace, transition, trace.lostStepCount)
+    ? estimateZoomCover(trace, transition, trace.lostUpdateCount)
     : undefined;
   moveTrace(trace, placement);
   trace.watchedBox = zoomBox ?? boxes[0];
@@ -208,10 +208,10 @@ export async function advanceTrace(
   const isPushing = transition.shifts.some(
     shift => shift.x * trace.velocity.x > 0,
   );
-  const maxLostStepCount = isPushing
-    ? MAX_LOST_PUSH_STEP_COUNT
-    : MAX_LOST_STEP_COUNT;
-  if (trace.lostStepCount >= (wasAtRest ? 1 : maxLostStepCount)) {
+  const maxLostUpdateCount = isPushing
+    ? MAX_LOST_PUSH_UPDATE_COUNT
+    : MAX_LOST_UPDATE_COUNT;
+  if (trace.lostUpdateCount >= (wasAtRest ? 1 : maxLostUpdateCount)) {
     endTrace(trace, atMs);
     return;
   }
@@ -230,7 +230,7 @@ export async function advanceTrace(
     job,
     trace,
     transition,
-    trace.lostStepCount > 0,
+    trace.lostUpdateCount > 0,
   );
   if (location) {
     followMatch(trace, location, atMs);

@@ -2,7 +2,7 @@ import type {Frame, ProgressListener} from '../../interfaces';
 import type {ProjectJob} from '../../jobs/projectJob';
 import {snapToFrame} from '../../video/clock';
 import {READ_DURATION_MS} from './frameHistory';
-import {readFrameSteps} from './frameSteps';
+import {readFrameUpdates} from './frameUpdates';
 import type {Appearance, Tracker} from './tracker';
 
 /** What the frame at `atMs` shows. */
@@ -40,19 +40,19 @@ export async function trackSightings<Sighting>(
       tracker.clearHistory();
     }
     const endMs = Math.min(startMs + READ_DURATION_MS, durationMs);
-    for (const step of await readFrameSteps(
+    for (const update of await readFrameUpdates(
       job,
       {startMs, endMs},
       previousFrame,
     )) {
-      await addSightingsBefore(step.frame.atMs);
-      await tracker.advance(step);
-      previousFrame = step.frame;
+      await addSightingsBefore(update.frame.atMs);
+      await tracker.advanceTraces(update);
+      previousFrame = update.frame;
     }
     await addSightingsBefore(endMs);
     onProgress(endMs / durationMs);
     startMs = endMs;
   }
   onProgress(1);
-  return tracker.finish();
+  return tracker.finishTracking();
 }

@@ -3,7 +3,7 @@ import type {Rect, TimedRect} from '../../../models';
 import type {ProjectJob} from '../../jobs/projectJob';
 import {getRotationAt} from '../../video/rotation';
 import {walkBackward} from './frameHistory';
-import type {FrameStep} from './frameSteps';
+import type {FrameUpdate} from './frameUpdates';
 import {areOverlapping, isCovered} from './rectOverlap';
 import {findReturnedPlacement, findScrollBounds} from './returnedContent';
 import type {Placement} from './template';
@@ -19,8 +19,8 @@ import {
 } from './trace';
 import {createTransition} from './transition';
 
-/** Most content is first seen within this many steps of its first frame. */
-const HISTORY_STEP_COUNT = 120;
+/** Most content is first seen within this many updates of its first frame. */
+const HISTORY_UPDATE_COUNT = 120;
 /** Bounds the work per sample: only the values that left the screen last are looked for again. */
 const MAX_DEPARTED_COUNT = 16;
 /** One continuous time on screen of one value. */
@@ -31,14 +31,14 @@ export type Appearance<Sighting> = {
 };
 
 export type Tracker<Sighting> = {
-  /** Follows every visible appearance into the next step. */
-  advance(step: FrameStep): Promise<void>;
+  /** Follows every visible appearance into the next update. */
+  advanceTraces(update: FrameUpdate): Promise<void>;
   /** Assigns sightings on the current frame to appearances, finds earlier content that is back, and follows what is new to its start. */
   addSightings(sightings: Sighting[]): Promise<void>;
   isIdle(): boolean;
   /** Lets an idle tracker continue at a later frame. */
   clearHistory(): void;
-  finish(): Appearance<Sighting>[];
+  finishTracking(): Appearance<Sighting>[];
 };
 
 type Follower<Sighting> = {
@@ -56,7 +56,7 @@ export function createTracker<Sighting extends Target>(
   isSameValue: (first: Sighting, second: Sighting) => boolean,
 ): Tracker<Sighting> {
   const appearances: Appearance<Sighting>[] = [];
-  let history: FrameStep[] = [];
+  let history: FrameUpdate[] = [];
   let followers: Follower<Sighting>[] = [];
   let departedFollowers: Follower<Sighting>[] = [];
   let sampledAtMs = 0;
@@ -76,7 +76,7 @@ export function createTracker<Sighting extends Target>(
   function listFollowersAt(rects: Rect[]): Follower<Sighting>[] {
     return followers.filter(
       ({trace}) =>
-        trace.lostStepCount === 0 &&
+        trace.lostUpdateCount === 0 &&
         areOverlapping(getContentRects(trace), rects),
     );
   }
@@ -197,11 +197,11 @@ export function createTracker<Sighting extends Target>(
   }
 
   return {
-    async advance(step) {
-      const previousStep = history.at(-1);
-      history = [...history.slice(1 - HISTORY_STEP_COUNT), step];
-      if (previousStep && followers.length > 0) {
-        const transition = createTransition(previousStep.frame, step, 1);
+    async advanceTraces(update) {
+      const previousUpdate = history.at(-1);
+      history = [...history.slice(1 - HISTORY_UPDATE_COUNT), update];
+      if (previousUpdate && followers.length > 0) {
+        const transition = createTransition(previousUpdate.frame, update, 1);
         for (const {trace} of followers) {
           await advanceTrace(job, trace, transition);
           await job.yieldIfDue();
@@ -229,7 +229,7 @@ export function createTracker<Sighting extends Target>(
         await job.yieldIfDue();
       }
       for (const follower of followers) {
-        if (follower.trace.lostStepCount === 0) {
+        if (follower.trace.lostUpdateCount === 0) {
           follower.sampledPlacement = follower.trace.placement;
         }
       }
@@ -240,7 +240,7 @@ export function createTracker<Sighting extends Target>(
     clearHistory() {
       history = [];
     },
-    finish() {
+    finishTracking() {
       followers.forEach(({trace}) => endTrace(trace, job.project.durationMs));
       followers = collectEnded(followers);
       return appearances;

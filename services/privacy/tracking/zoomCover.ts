@@ -22,11 +22,11 @@ const MAX_ZOOM_SHIFT_SUPPORT = 0.4;
 /** Separate content that vanished at once from content that was fading or being covered. */
 const MIN_INTACT_CONTRAST = 0.75;
 const MIN_INTACT_SCORE = 0.8;
-/** The distance that content can travel in one step of a zoom. */
+/** The distance that content can travel in one update of a zoom. */
 const ZOOM_SPEED_PX = 24;
-/** Beyond this distance or this many steps, zooming text is too small or too faint to read. */
+/** Beyond this distance or this many updates, zooming text is too small or too faint to read. */
 const MAX_ZOOM_DISTANCE_PX = 96;
-const MAX_ZOOM_STEP_COUNT = 7;
+const MAX_ZOOM_UPDATE_COUNT = 7;
 /** Separates a zoom from a refinement that chose a neighbouring level. */
 const MIN_ZOOM_LEVEL_COUNT = 2;
 /** About two list rows above and below the content. */
@@ -94,14 +94,14 @@ export function isZoomSuspected(
 export function estimateZoomCover(
   {template, matchedPlacement}: ContentState,
   transition: Transition,
-  lostStepCount: number,
+  lostUpdateCount: number,
 ): Rect | undefined {
   const area = findZoomingArea(transition);
   const distancePx = Math.min(
-    ZOOM_SPEED_PX * lostStepCount,
+    ZOOM_SPEED_PX * lostUpdateCount,
     MAX_ZOOM_DISTANCE_PX,
   );
-  return area && lostStepCount <= MAX_ZOOM_STEP_COUNT
+  return area && lostUpdateCount <= MAX_ZOOM_UPDATE_COUNT
     ? intersectRects(
         expandRect(
           getPlacedBox(template, matchedPlacement),

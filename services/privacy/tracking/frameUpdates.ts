@@ -8,8 +8,12 @@ import {forEachFrame} from '../../video/forEachFrame';
 /** A slow fade passes as noise from frame to frame, and shows over this interval. */
 const DRIFT_CHECK_INTERVAL_MS = 160;
 
-/** A frame that differs visibly from the frame of the previous step. */
-export type FrameStep = {frame: Frame; changedRects: Rect[]; motions: Motion[]};
+/** A frame that differs visibly from the frame of the previous update. */
+export type FrameUpdate = {
+  frame: Frame;
+  changedRects: Rect[];
+  motions: Motion[];
+};
 
 /** Returns the change since the last frame that passed, or undefined when only noise changed. */
 export type NoiseFilter = (
@@ -39,24 +43,24 @@ export function createNoiseFilter(): NoiseFilter {
 }
 
 /**
- * Decodes the steps in `range`. Without `previousFrame`, the first frame is a step
+ * Decodes the updates in `range`. Without `previousFrame`, the first frame is an update
  * with no change.
  */
-export async function readFrameSteps(
+export async function readFrameUpdates(
   job: ProjectJob,
   range: TimeRange,
   previousFrame?: Frame,
-): Promise<FrameStep[]> {
-  const steps: FrameStep[] = [];
+): Promise<FrameUpdate[]> {
+  const updates: FrameUpdate[] = [];
   await forEachFrame(job, range, frame => {
-    const lastFrame = steps.at(-1)?.frame ?? previousFrame;
+    const lastFrame = updates.at(-1)?.frame ?? previousFrame;
     const {changedRects, motions} = computeFrameChange(
       lastFrame ?? frame,
       frame,
     );
     if (!lastFrame || changedRects.length > 0) {
-      steps.push({frame, changedRects, motions});
+      updates.push({frame, changedRects, motions});
     }
   });
-  return steps;
+  return updates;
 }
