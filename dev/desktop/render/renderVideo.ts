@@ -1,6 +1,12 @@
 import {pipeline} from 'node:stream/promises';
 import {isEqual} from 'es-toolkit';
-import type {MaskRegion, Rect, RenderPlan, Size} from '../../../models';
+import {
+  FULL_FRAME_RECT,
+  type MaskRegion,
+  type Rect,
+  type RenderPlan,
+  type Size,
+} from '../../../models';
 import type {TaskOptions} from '../../../services/interfaces';
 import {throwIfAborted} from '../../../services/jobs/cancellation';
 import {
@@ -14,6 +20,7 @@ import {getDecodeArguments, splitRawFrames} from '../decodeFrames';
 import {probeVideo} from '../probeVideo';
 import {drawLayer} from './drawLayer';
 import {drawMasks} from './drawMasks';
+import {drawWholePlane} from './drawWholePlane';
 import {getEncoderArguments} from './encoderArguments';
 import {convertColorToYuv, getYuvPlanes, getYuvSizeBytes} from './planes';
 
@@ -37,27 +44,30 @@ function getFrameLayout(plan: RenderPlan, timeMs: number): FrameLayout {
   };
 }
 
-function composeFrame(
+async function composeFrame(
   plan: RenderPlan,
   sourceSize: Size,
   sourceFrame: Uint8Array,
   layout: FrameLayout,
-): ComposedFrame {
+): Promise<ComposedFrame> {
   const sourcePlanes = getYuvPlanes(sourceFrame.slice(), sourceSize);
   drawMasks(sourcePlanes, layout.maskRegions);
   const outputFrame = Buffer.alloc(getYuvSizeBytes(plan));
   const background = convertColorToYuv(plan.backgroundColor);
-  getYuvPlanes(outputFrame, plan).forEach((canvas, planeIndex) => {
-    canvas.samples.fill(background[planeIndex]);
-    plan.layers.forEach(({targetRect}, layerIndex) =>
-      drawLayer(
-        sourcePlanes[planeIndex],
-        layout.cropRects[layerIndex],
-        canvas,
-        targetRect,
-      ),
-    );
-  });
+  await Promise.all(
+    getYuvPlanes(outputFrame, plan).map(async (canvas, planeIndex) => {
+      const source = sourcePlanes[planeIndex];
+      canvas.samples.fill(background[planeIndex]);
+      for (const [layerIndex, {targetRect}] of plan.layers.entries()) {
+        const cropRect = layout.cropRects[layerIndex];
+        if (isEqual(cropRect, FULL_FRAME_RECT)) {
+          await drawWholePlane(source, canvas, targetRect);
+        } else {
+          drawLayer(source, cropRect, canvas, targetRect);
+        }
+      }
+    }),
+  );
   return {sourceFrame, layout, outputFrame};
 }
 
@@ -98,7 +108,7 @@ export async function renderVideo(
         !isEqual(layout, composed.layout) ||
         Buffer.compare(sourceFrame, composed.sourceFrame) !== 0
       ) {
-        composed = composeFrame(plan, source, sourceFrame, layout);
+        composed = await composeFrame(plan, source, sourceFrame, layout);
       }
       yield composed.outputFrame;
       frameIndex++;
