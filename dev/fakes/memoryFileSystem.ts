@@ -61,10 +61,10 @@ export function createMemoryFileSystem(
 
   return {
     dataDirectory: DATA_DIRECTORY,
-    getUri: path =>
-      `data:application/octet-stream;base64,${encodeBase64(
-        nodes.get(path)?.bytes,
-      )}`,
+    getUri(path) {
+      const mimeType = path.endsWith('.mp4') ? 'video/mp4' : 'image/jpeg';
+      return `data:${mimeType};base64,${encodeBase64(nodes.get(path)?.bytes)}`;
+    },
     exists: async path => nodes.has(path),
     getFileSize: async path => readBytes(path).length,
     listDirectory: async directory =>

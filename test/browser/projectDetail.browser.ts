@@ -19,11 +19,9 @@ async function openDetail({page, openProject}: AppPage) {
 }
 
 function readVideoTime({page}: AppPage) {
-  return page
-    .locator('video')
-    .evaluate((video: HTMLVideoElement) => ({
-      timeMs: video.currentTime * 1000,
-    }));
+  return page.locator('video').evaluate((video: HTMLVideoElement) => ({
+    timeMs: video.currentTime * 1000,
+  }));
 }
 
 defineBrowserTest(
