@@ -101,6 +101,11 @@ async function runAnalysis(
   metrics.processingMs = Math.round(performance.now() - startMs);
   const {status, errorCode, errorMessage} =
     storage.projects.getProject(projectId);
+  if (errorCode === 'video/unreadable') {
+    throw new Error(
+      `${videoPath} is empty, truncated or not an MP4 or MOV video (${errorCode})`,
+    );
+  }
   if (status !== 'ready') {
     throw new Error(
       `cannot process ${videoPath} (${errorCode}): ${errorMessage}`,
