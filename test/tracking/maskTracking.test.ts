@@ -238,6 +238,19 @@ describe('a suggestion', () => {
     expect(masks.map(mask => getMaskRectsAt(mask, 0).length)).toEqual([2]);
   });
 
+  it.each(['acme Fm3Ry7Da2Qe8Hb4Tg6Nh9Ed5', 'maya, lind@example.com'])(
+    'covers the first word of the misread value %s',
+    async text => {
+      const video = await createSyntheticVideo(DURATION_MS, () => [
+        {text, x: 20, y: 100},
+      ]);
+
+      const {masks} = await scanVideo(video.job);
+
+      expect(video.listExposedTimes(masks, text)).toEqual([]);
+    },
+  );
+
   it('covers the last two characters of a token on their own line', async () => {
     const video = await createSyntheticVideo(DURATION_MS, () => [
       {text: 'sk_Fm3Ry7Da2Qe8Hb4Tg6Nh9Ed5', x: 20, y: 100},

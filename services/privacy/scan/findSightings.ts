@@ -12,7 +12,7 @@ import {
   type SensitiveMatch,
 } from '../detection';
 import type {Target} from '../tracking/trace';
-import {isMisreadPhone, repairCardNumbers} from './misreadText';
+import {addSplitPrefix, isMisreadPhone, repairCardNumbers} from './misreadText';
 import {buildTextBlocks} from './textBlocks';
 import {findWrappedTail} from './wrappedTail';
 
@@ -90,8 +90,10 @@ export async function findSightings(
     for (const {patternType, start, end, term} of finders.flatMap(findMatches =>
       findMatches(text),
     )) {
-      const matchedWords = words.filter(
-        word => word.start < end && start < word.end,
+      const matchedWords = addSplitPrefix(
+        patternType,
+        words.filter(word => word.start < end && start < word.end),
+        words,
       );
       const rects = Object.values(
         groupBy(matchedWords, word => word.rowIndex),

@@ -1,4 +1,4 @@
-import type {Size} from '../../../models';
+import type {PatternType, Size} from '../../../models';
 import {unionRects} from '../../video/rects';
 import type {BlockWord} from './textBlocks';
 
@@ -13,6 +13,12 @@ const ROUND_GLYPHS = /^[0689OoCe\s]+$/;
 const MISREAD_FIRST_DIGIT = /^[09](?=\d{3}(?: \d{4}){3}$)/gm;
 /** A caret after the last group of a card number is read as a seventeenth digit. */
 const MISREAD_CARET = /(\d{4}(?: \d{4}){3})[1lI]$/gm;
+
+/** The word before a value, when OCR dropped a token's underscore or read an address's dot as a comma. */
+const SPLIT_PREFIXES: Partial<Record<PatternType, RegExp>> = {
+  token: /^[a-z]{2,8} [^_]+$/,
+  email: /^[a-z]+, /,
+};
 
 /** The bullets of a hidden number or password are read as round digits, with low confidence. */
 function isMisreadBullets(text: string, words: BlockWord[]): boolean {
@@ -50,6 +56,22 @@ export function isMisreadPhone(
   videoSize: Size,
 ): boolean {
   return isMisreadBullets(text, words) || isKeyboardRow(text, words, videoSize);
+}
+
+/** Returns `matchedWords`, preceded by the word of `blockWords` that OCR split from their start, if any. */
+export function addSplitPrefix(
+  patternType: PatternType,
+  matchedWords: BlockWord[],
+  blockWords: BlockWord[],
+): BlockWord[] {
+  const [first] = matchedWords;
+  const prefix = blockWords.find(
+    ({end, rowIndex}) => end + 1 === first.start && rowIndex === first.rowIndex,
+  );
+  return prefix &&
+    SPLIT_PREFIXES[patternType]?.test(`${prefix.text} ${first.text}`)
+    ? [prefix, ...matchedWords]
+    : matchedWords;
 }
 
 /** Undoes the OCR errors that would fail a card number's checksum. Offsets are unchanged. */
