@@ -23,6 +23,12 @@ const SILENT_SAMPLE_NAME = 'bank-account-ios';
 
 const streamsById = new Map<string, FrameStream>();
 
+/** A page that closes during processing leaves its decoder running. */
+export async function closeAllStreams(): Promise<void> {
+  await Promise.all([...streamsById.values()].map(stream => stream.close()));
+  streamsById.clear();
+}
+
 /** Returns the methods that the browser may call. Each rejects a path outside `dataDirectory`. */
 export function createBridgeMethods(
   dataDirectory: string,

@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import sirv from 'sirv';
 import type {InlineConfig, PreviewServer, ViteDevServer} from 'vite';
 import {BRIDGE_ROUTE, FILES_ROUTE} from '../bridgeProtocol';
+import {closeAllStreams} from './bridgeMethods';
 import {createBridgeMiddleware} from './bridgeMiddleware';
 
 const HOST = '127.0.0.1';
@@ -34,7 +35,10 @@ function toRunningPreview(
 ): RunningPreview {
   return {
     url: String(server.resolvedUrls?.local[0]),
-    close: () => server.close(),
+    async close() {
+      await server.close();
+      await closeAllStreams();
+    },
   };
 }
 
