@@ -12,7 +12,7 @@ import {createProjectRedactor} from '../../privacy/redaction/projectRedactor';
 import {redactText} from '../../privacy/redaction/redactText';
 import {createId} from '../../storage/createId';
 import {snapToFrame} from '../../video/clock';
-import {ensureFrameImage} from '../../video/frameImages';
+import {ensureScreenshots, getFrameImagePath} from '../../video/frameImages';
 import {getCenter, intersectRects} from '../../video/rects';
 import {draftSteps} from './draftSteps';
 import {replaceUnlockedSteps} from './lockedSteps';
@@ -45,12 +45,11 @@ async function readDrafts(
   );
 }
 
-async function createStep(
-  job: ProjectJob,
+function createStep(
+  project: Project,
   draft: StepDraft,
   narration: string[],
-): Promise<Step> {
-  const {project} = job;
+): Step {
   const text = wordStep(draft, getTranslator(project.language));
   const instruction =
     toInstruction(narration, project.language) || text.instruction;
@@ -64,7 +63,7 @@ async function createStep(
     redactedInstruction: redactText(instruction),
     atMs: draft.atMs,
     screenshotAtMs,
-    screenshotPath: await ensureFrameImage(job, 'screenshot', screenshotAtMs),
+    screenshotPath: getFrameImagePath(project.id, 'screenshot', screenshotAtMs),
     focusRect: intersectRects(
       draft.focusRect ?? FULL_FRAME_RECT,
       FULL_FRAME_RECT,
@@ -104,10 +103,15 @@ export async function rebuildGuide(
     storage.transcriptSegments.listRecords(project.id),
     yieldIfDue,
   );
+  await ensureScreenshots(
+    job,
+    drafts.map(draft => toFrameTime(draft.screenshotAtMs, project)),
+    onProgress,
+  );
   const generatedSteps: Step[] = [];
   for (const [index, draft] of drafts.entries()) {
-    generatedSteps.push(await createStep(job, draft, narrations[index]));
-    onProgress((index + 1) / drafts.length);
+    generatedSteps.push(createStep(project, draft, narrations[index]));
+    await yieldIfDue();
   }
   storage.interactions.saveRecords(
     project.id,
