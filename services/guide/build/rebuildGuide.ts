@@ -16,6 +16,7 @@ import {ensureScreenshots, getFrameImagePath} from '../../video/frameImages';
 import {getCenter, intersectRects} from '../../video/rects';
 import {draftSteps} from './draftSteps';
 import {replaceUnlockedSteps} from './lockedSteps';
+import {avoidMaskPadding} from './maskPadding';
 import {assignNarration, toInstruction} from './narration';
 import {suggestProjectTitle} from './projectTitle';
 import {createScreenReader} from './screens';
@@ -31,18 +32,25 @@ async function readDrafts(
   interactions: Interaction[],
 ): Promise<StepDraft[]> {
   const redactor = await createProjectRedactor(storage, project.id, yieldIfDue);
+  const samples = await storage.textSamples.readSamples(project.id);
+  const masks = storage.masks.listRecords(project.id);
   const readScreen = createScreenReader({
-    samples: await storage.textSamples.readSamples(project.id),
-    masks: storage.masks.listRecords(project.id),
+    samples,
+    masks,
     orientationChanges: project.orientationChanges,
     redactText: redactor.redactText,
   });
-  return draftSteps(
+  const drafts = await draftSteps(
     interactions,
     toFrameTime(project.durationMs, project),
     readScreen,
     yieldIfDue,
   );
+  for (const draft of drafts) {
+    draft.screenshotAtMs = avoidMaskPadding(draft, masks, samples);
+    await yieldIfDue();
+  }
+  return drafts;
 }
 
 function createStep(
